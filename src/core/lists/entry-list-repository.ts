@@ -38,7 +38,7 @@ export interface DatedMood {
   readonly mood: Mood | null;
 }
 
-/** Every method except the two for drafts covers saved entries only. */
+/** Every method except those for drafts covers saved entries only. */
 export interface EntryListRepository {
   /** The latest 10 by `updatedAt`. */
   listRecentEntries(): Promise<EntrySummary[]>;
@@ -48,6 +48,8 @@ export interface EntryListRepository {
   /** Newest `updatedAt` first. */
   listDrafts(after: ListCursor | null): Promise<SummaryPage>;
   countDrafts(): Promise<number>;
+  /** Whether the saved entry `sourceEntryId` has unfinished changes. */
+  hasDraft(sourceEntryId: string): Promise<boolean>;
   /** One row for each entry in the inclusive range, oldest first. */
   listDatedMoods(firstDate: LocalDate, lastDate: LocalDate): Promise<DatedMood[]>;
 }

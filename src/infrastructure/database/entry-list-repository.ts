@@ -121,6 +121,12 @@ export function createEntryListRepository(database: Database): EntryListReposito
     countEntries: (filter) => countRows(createFilterSelection(filter)),
     listDrafts: (after) => selectPage(DRAFTS, after),
     countDrafts: () => countRows(DRAFTS),
+    async hasDraft(sourceEntryId) {
+      const rows = await database.runTask((connection) =>
+        connection.selectRows('SELECT 1 FROM Entry WHERE sourceEntryId = ?', [sourceEntryId]),
+      );
+      return rows.length > 0;
+    },
     listDatedMoods: (firstDate, lastDate) =>
       database.runTask((connection) =>
         connection.selectRows<DatedMood>(
