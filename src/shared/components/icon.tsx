@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { FONT_FAMILIES } from '../theme/fonts';
+import { useTheme } from '../theme/theme-provider';
+import { ICON_GLYPHS, type IconName } from './icon-glyphs';
+
+interface IconProps {
+  readonly name: IconName;
+  readonly size?: number;
+  readonly color?: ColorName;
+  /** A colour value that overrides `color`, such as a mood's. */
+  readonly tint?: string;
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ name, size = 22, color = 'textSecondary', tint }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  const sizeStyle = { width: size, height: size, fontSize: size, lineHeight: size };
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, sizeStyle, { color: tint ?? colors[color] }]}
+    >
+      {ICON_GLYPHS[name]}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: {
+    flexShrink: 0,
+    fontFamily: FONT_FAMILIES.icons,
+    includeFontPadding: false,
+    textAlign: 'center',
+    userSelect: 'none',
+  },
+});

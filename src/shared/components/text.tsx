@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/theme-provider';
+import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+
+interface TextProps extends NativeTextProps {
+  readonly variant?: TextVariant;
+  readonly color?: ColorName;
+  readonly align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'control',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
+
+export function Overline({ color = 'accent', ...textProps }: TextProps): ReactElement {
+  return <Text variant="overline" color={color} {...textProps} />;
+}

@@ -1,0 +1,30 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { WeekdayIndex } from '@/core/calendar/month-layout';
+
+const MONDAY_INDEX = 1;
+
+interface LocaleSettings {
+  readonly languageTag: string;
+  readonly firstWeekday: WeekdayIndex;
+  /** Undefined leaves the choice to the locale. */
+  readonly uses12HourClock: boolean | undefined;
+}
+
+let cachedSettings: LocaleSettings | undefined;
+
+function readLocaleSettings(): LocaleSettings {
+  const { firstWeekday, uses24hourClock } = getCalendars()[0];
+  return {
+    languageTag: getLocales()[0].languageTag,
+    // expo-localization numbers Sunday as 1.
+    firstWeekday: firstWeekday ? firstWeekday - 1 : MONDAY_INDEX,
+    uses12HourClock: typeof uses24hourClock === 'boolean' ? !uses24hourClock : undefined,
+  };
+}
+
+/** Read once per launch, because each read is a synchronous native call. */
+export function getLocaleSettings(): LocaleSettings {
+  cachedSettings ??= readLocaleSettings();
+  return cachedSettings;
+}

@@ -1,0 +1,38 @@
+import type { TextStyle } from 'react-native';
+
+import { FONT_FAMILIES } from './fonts';
+
+const { serif, serifBold, sans, sansBold, mono } = FONT_FAMILIES;
+
+export const TEXT_VARIANTS = {
+  screenTitle: { fontFamily: serif, fontSize: 30, lineHeight: 38 },
+  entryTitle: { fontFamily: serifBold, fontSize: 28, lineHeight: 36 },
+  headline: { fontFamily: serif, fontSize: 24, lineHeight: 32 },
+  sectionTitle: { fontFamily: serif, fontSize: 20, lineHeight: 28 },
+  headerTitle: { fontFamily: serif, fontSize: 18, lineHeight: 26 },
+  cardTitle: { fontFamily: serifBold, fontSize: 17, lineHeight: 24 },
+  dayNumber: { fontFamily: serif, fontSize: 17, lineHeight: 24 },
+  body: { fontFamily: serif, fontSize: 17, lineHeight: 28 },
+  excerpt: { fontFamily: serif, fontSize: 15, lineHeight: 22 },
+  control: { fontFamily: sans, fontSize: 15, lineHeight: 22 },
+  controlBold: { fontFamily: sansBold, fontSize: 15, lineHeight: 22 },
+  hint: { fontFamily: sans, fontSize: 13, lineHeight: 18 },
+  hintBold: { fontFamily: sansBold, fontSize: 13, lineHeight: 18 },
+  tabLabel: { fontFamily: sans, fontSize: 11, lineHeight: 16 },
+  tabLabelBold: { fontFamily: sansBold, fontSize: 11, lineHeight: 16 },
+  overline: {
+    fontFamily: mono,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.3,
+    textTransform: 'uppercase',
+  },
+  meta: { fontFamily: mono, fontSize: 12, lineHeight: 18 },
+  date: { fontFamily: mono, fontSize: 12, lineHeight: 18, textTransform: 'uppercase' },
+  axisLabel: { fontFamily: mono, fontSize: 11, lineHeight: 16, textTransform: 'uppercase' },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** The text scale limit for labels in fixed grids and bars, where text cannot wrap. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;
