@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import Animated, {
+  useAnimatedProps,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+
+import { getDotCenter, PATTERN_GRID_SIZE, type GridPoint, type Pattern } from '@/core/lock/pattern';
+import { useTheme } from '@/shared/theme/theme-provider';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+interface PatternTrailProps {
+  readonly cellSize: number;
+  readonly visiblePattern: DerivedValue<Pattern>;
+  readonly fingerPoint: SharedValue<GridPoint | null>;
+  readonly isRejected: boolean;
+}
+
+/** The line through the selected dots and on to the finger. */
+export function PatternTrail(props: PatternTrailProps): ReactElement {
+  const { cellSize, visiblePattern, fingerPoint, isRejected } = props;
+  const { colors } = useTheme();
+  const gridSize = cellSize * PATTERN_GRID_SIZE;
+
+  const pathProps = useAnimatedProps(() => {
+    const points = visiblePattern.get().map((dotIndex) => getDotCenter(dotIndex));
+    if (points.length === 0) return { d: 'M0,0' };
+    const finger = fingerPoint.get();
+    if (finger !== null) points.push(finger);
+    return { d: `M${points.map(({ x, y }) => `${x * cellSize},${y * cellSize}`).join('L')}` };
+  });
+
+  return (
+    <Svg width={gridSize} height={gridSize}>
+      <AnimatedPath
+        animatedProps={pathProps}
+        fill="none"
+        stroke={isRejected ? colors.danger : colors.accent}
+        strokeWidth={4}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

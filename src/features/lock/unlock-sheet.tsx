@@ -1,0 +1,32 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { Sheet } from '@/shared/overlay/sheet';
+
+import { SecretChallenge } from './secret-challenge';
+import { settleUnlockRequest, useUnlockRequestStore } from './unlock-request-store';
+import { useProtectedScreen } from './use-protected-screen';
+
+function cancelRequest(): void {
+  settleUnlockRequest(false);
+}
+
+export function UnlockSheet(): ReactElement {
+  const request = useUnlockRequestStore((state) => state.request);
+  const isOpen = useUnlockRequestStore((state) => state.resultListeners.length > 0);
+  useProtectedScreen(isOpen);
+  useEffect(() => cancelRequest, []);
+
+  return (
+    <Sheet isOpen={isOpen} onClose={cancelRequest} title="Unlock" isTitleHidden>
+      {request !== null && (
+        <SecretChallenge
+          key={request.id}
+          secretKind={request.secretKind}
+          purpose={request.purpose}
+          onAccepted={() => settleUnlockRequest(true)}
+          onLockReset={cancelRequest}
+        />
+      )}
+    </Sheet>
+  );
+}
