@@ -49,3 +49,18 @@ export interface CanvasPage {
   /** Back to front; the array index is stored as `zIndex`. */
   readonly elements: readonly CanvasElement[];
 }
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface Rect extends Size {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface Pen {
+  readonly color: string;
+  readonly strokeWidth: number;
+}

@@ -1,0 +1,115 @@
+import {
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkCanvas,
+  type SkImage,
+} from '@shopify/react-native-skia';
+
+import type {
+  ElementBox,
+  ImageElement,
+  Pen,
+  Rect,
+  StrokeElement,
+  TextElement,
+} from '@/core/canvas/canvas-types';
+import { getSourceRect, getStrokes } from '@/core/canvas/stroke-elements';
+import { formatStrokePath } from '@/core/canvas/stroke-path';
+import { THEMES } from '@/shared/theme/colors';
+
+import type { CanvasFonts } from './canvas-fonts';
+import { layOutParagraph, TEXT_SIDE_PADDING } from './text-layout';
+
+export type PagePhoto = SkImage | 'loading' | 'missing';
+
+// A page looks the same in every theme.
+const PLACEHOLDER_COLORS = THEMES.green.colors;
+/** A crossed-out picture frame, centred on the origin. */
+const MISSING_PHOTO_ICON = {
+  pathData: 'M-40 -32H40V32H-40ZM-40 22L-14 -4L6 16L20 4L40 22M-48 -42L48 42',
+  size: 100,
+  strokeWidth: 5,
+};
+
+function drawInBox(canvas: SkCanvas, box: ElementBox, drawContent: () => void): void {
+  canvas.save();
+  canvas.translate(box.x, box.y);
+  canvas.rotate(box.rotation, box.width / 2, box.height / 2);
+  drawContent();
+  canvas.restore();
+}
+
+function drawInk(canvas: SkCanvas, pathData: string, pen: Pen): void {
+  const path = Skia.Path.MakeFromSVGString(pathData);
+  if (path === null) return;
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(pen.color));
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeWidth(pen.strokeWidth);
+  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  canvas.drawPath(path, paint);
+  paint.dispose();
+  path.dispose();
+}
+
+export function fillRect(canvas: SkCanvas, rect: Rect, color: string): void {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  canvas.drawRect(rect, paint);
+  paint.dispose();
+}
+
+/** Fills `targetRect` with the centre of `image`, cropping what does not fit. */
+export function drawCroppedImage(canvas: SkCanvas, image: SkImage, targetRect: Rect): void {
+  const scale = Math.min(image.width() / targetRect.width, image.height() / targetRect.height);
+  const [width, height] = [targetRect.width * scale, targetRect.height * scale];
+  const sourceRect = {
+    x: (image.width() - width) / 2,
+    y: (image.height() - height) / 2,
+    width,
+    height,
+  };
+  const paint = Skia.Paint();
+  const [filterMode, mipmapMode] = [FilterMode.Linear, MipmapMode.Linear];
+  canvas.drawImageRectOptions(image, sourceRect, targetRect, filterMode, mipmapMode, paint);
+  paint.dispose();
+}
+
+function drawMissingPhotoIcon(canvas: SkCanvas, { width, height }: Rect): void {
+  const { pathData, size, strokeWidth } = MISSING_PHOTO_ICON;
+  const scale = Math.min(width, height) / 3 / size;
+  canvas.translate(width / 2, height / 2);
+  canvas.scale(scale, scale);
+  drawInk(canvas, pathData, { color: PLACEHOLDER_COLORS.textTertiary, strokeWidth });
+}
+
+export function drawImageElement(canvas: SkCanvas, element: ImageElement, photo: PagePhoto): void {
+  const localRect = { x: 0, y: 0, width: element.width, height: element.height };
+  drawInBox(canvas, element, () => {
+    if (typeof photo === 'string') fillRect(canvas, localRect, PLACEHOLDER_COLORS.border);
+    else drawCroppedImage(canvas, photo, localRect);
+    if (photo === 'missing') drawMissingPhotoIcon(canvas, localRect);
+  });
+}
+
+export function drawStrokeElement(canvas: SkCanvas, element: StrokeElement): void {
+  const sourceRect = getSourceRect(element.strokePoints, element.strokeWidth);
+  drawInBox(canvas, element, () => {
+    canvas.scale(element.width / sourceRect.width, element.height / sourceRect.height);
+    canvas.translate(-sourceRect.x, -sourceRect.y);
+    drawInk(canvas, getStrokes(element).map(formatStrokePath).join(''), element);
+  });
+}
+
+export function drawTextElement(canvas: SkCanvas, element: TextElement, fonts: CanvasFonts): void {
+  const paragraph = layOutParagraph(element, fonts);
+  drawInBox(canvas, element, () => {
+    paragraph.paint(canvas, element.fontSize * TEXT_SIDE_PADDING, 0);
+  });
+  paragraph.dispose();
+}
