@@ -114,6 +114,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // react-native-quick-crypto is loaded on first use, because importing it fails in Expo Go.
+    files: ['src/infrastructure/crypto/device-native-crypto.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     // The factories of jest.mock() cannot refer to imports, so they use require().
     files: [...TEST_FILES, 'test/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

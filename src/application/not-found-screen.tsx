@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/shared/components/empty-state';
+import { Screen, ScreenScrollView } from '@/shared/components/screen';
+import { StackHeader } from '@/shared/components/stack-header';
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader hasBorder={false} />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="search_off"
+          title="Page not found"
+          message="This link doesn’t lead anywhere in your journal."
+          action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });
