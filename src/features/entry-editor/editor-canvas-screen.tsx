@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { CanvasEditor } from '@/features/canvas/canvas-editor';
+import { Button } from '@/shared/components/button';
+import { Dialog } from '@/shared/overlay/dialog';
+
+import { useEditor } from './editor-context';
+import { LockGate } from './lock-gate';
+import { PHOTO_PERMISSION_HINT } from './use-photo-import';
+
+export function EditorCanvasScreen(): ReactElement {
+  const { session, photoImport, closeCanvas } = useEditor();
+  return (
+    <LockGate>
+      <CanvasEditor session={session} onAddPhotos={photoImport.addPhotos} onDone={closeCanvas} />
+      <Dialog
+        isOpen={photoImport.isPermissionHintVisible}
+        onClose={photoImport.hidePermissionHint}
+        title="Photo access is off"
+        message={PHOTO_PERMISSION_HINT}
+        icon="photo_library"
+      >
+        <Button label="Open settings" variant="primary" onPress={photoImport.openSettings} />
+        <Button label="Not now" variant="secondary" onPress={photoImport.hidePermissionHint} />
+      </Dialog>
+    </LockGate>
+  );
+}

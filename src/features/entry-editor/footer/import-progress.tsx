@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressBar } from '@/shared/components/progress-bar';
+import { Text } from '@/shared/components/text';
+import { SPACING } from '@/shared/theme/tokens';
+
+import { useEditor } from '../editor-context';
+
+export function ImportProgress(): ReactElement | null {
+  const { progress } = useEditor().photoImport;
+  if (progress === null) return null;
+
+  const { completedCount, totalCount } = progress;
+  return (
+    <View style={styles.progress}>
+      <Text variant="hintBold" color="accent">
+        {`Adding photo ${Math.min(completedCount + 1, totalCount)} of ${totalCount}`}
+      </Text>
+      <ProgressBar label="Adding photos" fraction={completedCount / totalCount} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+});

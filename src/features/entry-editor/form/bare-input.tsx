@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { sanitizeText } from '@/core/text/text-input';
+import { BARE_INPUT_STYLE } from '@/shared/components/text-field';
+import { useTheme } from '@/shared/theme/theme-provider';
+import { TEXT_VARIANTS } from '@/shared/theme/typography';
+
+interface BareInputProps extends TextInputProps {
+  readonly label: string;
+  readonly variant: keyof typeof TEXT_VARIANTS;
+  readonly onChangeText: (sanitizedText: string) => void;
+}
+
+/** A borderless input. `label` is its accessible name. */
+export function BareInput({
+  label,
+  variant,
+  onChangeText,
+  style,
+  ...inputProps
+}: BareInputProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      aria-label={label}
+      autoComplete="off"
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colors.textTertiary}
+      cursorColor={colors.accent}
+      onChangeText={(text) => onChangeText(sanitizeText(text))}
+      style={[BARE_INPUT_STYLE, TEXT_VARIANTS[variant], { color: colors.textPrimary }, style]}
+      {...inputProps}
+    />
+  );
+}

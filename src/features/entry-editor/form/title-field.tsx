@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
+
+import { BareInput } from './bare-input';
+import { FieldError } from './field-error';
+
+interface TitleFieldProps {
+  readonly title: string;
+  readonly error?: string;
+  readonly autoFocus: boolean;
+  readonly onChange: (title: string) => void;
+  readonly onFocus: () => void;
+}
+
+export function TitleField({
+  title,
+  error,
+  autoFocus,
+  onChange,
+  onFocus,
+}: TitleFieldProps): ReactElement {
+  return (
+    <>
+      <BareInput
+        label="Title"
+        placeholder="Title"
+        variant="entryTitle"
+        value={title}
+        autoFocus={autoFocus}
+        // A long title wraps, but it holds no line breaks.
+        multiline
+        scrollEnabled={false}
+        submitBehavior="submit"
+        returnKeyType="next"
+        onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
+        onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+        onFocus={onFocus}
+        style={styles.input}
+      />
+      <FieldError message={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TOUCH_SIZE, paddingTop: SPACING.xs, paddingBottom: SPACING.xs },
+});

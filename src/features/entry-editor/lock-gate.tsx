@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { navigateHome } from '@/features/entry-view/navigate-home';
+import { LockedPlaceholder } from '@/features/lock/locked-placeholder';
+
+import { useEditor } from './editor-context';
+import { useSessionState } from './use-session-state';
+
+/** Unmounts `children` while the entry is locked, which drops every decrypted value they hold. */
+export function LockGate({ children }: { readonly children: ReactNode }): ReactNode {
+  const { session } = useEditor();
+  const isLocked = useSessionState(session, (state) => state.content === null);
+  return isLocked ? <LockedPlaceholder onCancel={navigateHome} /> : children;
+}
