@@ -46,3 +46,9 @@ export function getUserMessage(
 ): string {
   return error instanceof JournalError ? error.userMessage : defaultMessage;
 }
+
+/** A rejection handler that turns damage into null and rethrows every other error. */
+export function ignoreDamagedData(error: unknown): null {
+  if (error instanceof DamagedDataError) return null;
+  throw error;
+}

@@ -1,0 +1,59 @@
+import { JournalError, StorageFullError } from '@/core/errors';
+
+import type { Database } from './database';
+import { SCHEMA_VERSION_1 } from './schema-version-1';
+import type { SqlConnection } from './sql-connection';
+
+type Migration = (connection: SqlConnection) => Promise<void>;
+
+/** The step at index n upgrades `user_version` n to n + 1. Only append to this array. */
+const MIGRATIONS: readonly Migration[] = [
+  (connection) => connection.executeScript(SCHEMA_VERSION_1),
+];
+
+// The journal mode stays at its default, because a WAL file retains deleted plaintext.
+// `temp_store` keeps the copy that VACUUM makes out of temporary files.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+`;
+
+async function readSchemaVersion(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.selectRows<{ user_version: number }>('PRAGMA user_version');
+  return row?.user_version ?? 0;
+}
+
+async function runMigrations(database: Database): Promise<{ wasCreated: boolean }> {
+  const storedVersion = await database.runTask(readSchemaVersion);
+  if (storedVersion > MIGRATIONS.length) {
+    throw new JournalError(
+      `Database user_version ${storedVersion} exceeds supported version ${MIGRATIONS.length}`,
+      'This journal was saved by a newer version of Inkfold. Update the app to open it.',
+    );
+  }
+  await database.runTask((connection) => connection.executeScript(CONNECTION_PRAGMAS));
+  for (const [index, runMigration] of MIGRATIONS.entries()) {
+    if (index < storedVersion) continue;
+    await database.runTransaction(async (connection) => {
+      await runMigration(connection);
+      await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+  return { wasCreated: storedVersion === 0 };
+}
+
+/** Configures the connection and upgrades the schema. A newer or unreadable file is not changed. */
+export async function prepareDatabase(database: Database): Promise<{ wasCreated: boolean }> {
+  try {
+    return await runMigrations(database);
+  } catch (error) {
+    if (error instanceof StorageFullError) {
+      const userMessage = 'There isn’t enough storage to open your journal. Free up some space.';
+      throw new JournalError('Migration failed: disk full', userMessage, { cause: error });
+    }
+    if (error instanceof JournalError) throw error;
+    const userMessage = 'Your journal couldn’t be read. Nothing has been changed or deleted.';
+    throw new JournalError('The database is unreadable', userMessage, { cause: error });
+  }
+}
