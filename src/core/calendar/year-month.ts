@@ -40,11 +40,19 @@ export function getFirstDate(month: YearMonth): LocalDate {
   return `${month}-01`;
 }
 
+export function getLastDate(month: YearMonth): LocalDate {
+  // Day 0 of the next month is the last day of this one. UTC has no daylight saving changes.
+  return `${month}-${new Date(Date.UTC(getYear(month), getMonthIndex(month) + 1, 0)).getUTCDate()}`;
+}
+
+export function isYearInRange(year: number): boolean {
+  return Number.isInteger(year) && year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
 /** Returns `month` unchanged if the result would be outside MIN_YEAR to MAX_YEAR. */
 export function shiftMonth(month: YearMonth, monthCount: number): YearMonth {
   const shiftedMonth = createYearMonth(getYear(month), getMonthIndex(month) + monthCount);
-  const year = getYear(shiftedMonth);
-  return year < MIN_YEAR || year > MAX_YEAR ? month : shiftedMonth;
+  return isYearInRange(getYear(shiftedMonth)) ? shiftedMonth : month;
 }
 
 export function listMonthsOfYear(year: number): YearMonth[] {
@@ -52,7 +60,6 @@ export function listMonthsOfYear(year: number): YearMonth[] {
 }
 
 export function listDatesOfMonth(month: YearMonth): LocalDate[] {
-  // Day 0 of the next month is the last day of this one. UTC has no daylight saving changes.
-  const dayCount = new Date(Date.UTC(getYear(month), getMonthIndex(month) + 1, 0)).getUTCDate();
+  const dayCount = getDayOfMonth(getLastDate(month));
   return Array.from({ length: dayCount }, (_, index) => `${month}-${padNumber(index + 1, 2)}`);
 }

@@ -10,10 +10,10 @@ import { Sheet } from '../overlay/sheet';
 import { SPACING } from '../theme/tokens';
 import { Button } from './button';
 import { Icon } from './icon';
-import { IconButton } from './icon-button';
 import { MonthGrid } from './month-grid';
 import { MonthPicker } from './month-picker';
 import { Pressable } from './pressable';
+import { StepButtons } from './step-buttons';
 import { Text } from './text';
 
 interface DatePickerProps {
@@ -64,20 +64,10 @@ function DatePicker({ date, onSelect }: DatePickerProps): ReactElement {
           <Icon name={isChoosingMonth ? 'expand_less' : 'expand_more'} />
         </Pressable>
         {!isChoosingMonth && (
-          <>
-            <IconButton
-              icon="chevron_left"
-              variant="outlined"
-              label="Previous month"
-              onPress={() => setMonth(shiftMonth(month, -1))}
-            />
-            <IconButton
-              icon="chevron_right"
-              variant="outlined"
-              label="Next month"
-              onPress={() => setMonth(shiftMonth(month, 1))}
-            />
-          </>
+          <StepButtons
+            unit="month"
+            onStep={(stepCount) => setMonth(shiftMonth(month, stepCount))}
+          />
         )}
       </View>
       <View style={styles.body}>

@@ -89,6 +89,8 @@ export const ICON_GLYPHS = {
   visibility_off: '\ue8f5',
   warning: '\ue002',
   weather_snowy: '\ue2cd',
+  zoom_in: '\ue8ff',
+  zoom_out: '\ue900',
   zoom_out_map: '\ue56b',
 } as const;
 

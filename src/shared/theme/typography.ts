@@ -8,6 +8,7 @@ export const TEXT_VARIANTS = {
   screenTitle: { fontFamily: serif, fontSize: 30, lineHeight: 38 },
   entryTitle: { fontFamily: serifBold, fontSize: 28, lineHeight: 36 },
   headline: { fontFamily: serif, fontSize: 24, lineHeight: 32 },
+  prompt: { fontFamily: serif, fontSize: 22, lineHeight: 31 },
   sectionTitle: { fontFamily: serif, fontSize: 20, lineHeight: 28 },
   headerTitle: { fontFamily: serif, fontSize: 18, lineHeight: 26 },
   cardTitle: { fontFamily: serifBold, fontSize: 17, lineHeight: 24 },

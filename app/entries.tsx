@@ -1,0 +1,1 @@
+export { AllEntriesScreen as default } from '@/features/entry-list/all-entries-screen';

@@ -1,0 +1,1 @@
+export { MoodsScreen as default } from '@/features/moods/moods-screen';

@@ -1,0 +1,1 @@
+export { OnThisDayScreen as default } from '@/features/entry-list/on-this-day-screen';

@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { usePagedSummaries, type PagedSummaries } from '@/features/entry-list/use-paged-summaries';
+import { useJournal } from '@/shared/contexts/journal-context';
+
+// An autosave refreshes only the queries whose key starts with 'drafts'.
+
+export function useDraftCount(): UseQueryResult<number> {
+  const { lists } = useJournal();
+  return useQuery({ queryKey: ['drafts', 'count'], queryFn: () => lists.countDrafts() });
+}
+
+export function useDraftList(): PagedSummaries {
+  const { lists } = useJournal();
+  return usePagedSummaries({
+    queryKey: ['drafts', 'list'],
+    loadPage: (after) => lists.listDrafts(after),
+  });
+}

@@ -1,0 +1,46 @@
+import { Fragment, type ComponentProps, type ReactElement } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import { Text } from '@/shared/components/text';
+import { createThemedStyles } from '@/shared/theme/themed-styles';
+
+import { isRightToLeft } from './card-text';
+
+/** UTF-16 indexes; `end` is exclusive. */
+export interface HighlightRange {
+  readonly start: number;
+  readonly end: number;
+}
+
+interface HighlightedTextProps extends Omit<ComponentProps<typeof Text>, 'children' | 'style'> {
+  readonly text: string;
+  /** Sorted, and not overlapping. */
+  readonly ranges?: readonly HighlightRange[];
+}
+
+/** Text that the user wrote, aligned by its own direction. */
+export function HighlightedText({
+  text,
+  ranges = [],
+  ...textProps
+}: HighlightedTextProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text style={isRightToLeft(text) && styles.rightToLeft} {...textProps}>
+      {ranges.map(({ start, end }, index) => (
+        <Fragment key={start}>
+          {text.slice(ranges[index - 1]?.end ?? 0, start)}
+          <NativeText testID="highlight" style={styles.highlight}>
+            {text.slice(start, end)}
+          </NativeText>
+        </Fragment>
+      ))}
+      {text.slice(ranges.at(-1)?.end ?? 0)}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
+  highlight: { backgroundColor: colors.secondaryContainer },
+}));
