@@ -8,3 +8,8 @@ export const useSearchQueryStore = create<SearchQuery>(() => ({ text: '', scope:
 export function updateSearchQuery(changes: Partial<SearchQuery>): void {
   useSearchQueryStore.setState(changes);
 }
+
+/** The `#` makes a tag of one character long enough to search for. */
+export function setTagQuery(tag: string): void {
+  updateSearchQuery({ text: `#${tag}`, scope: 'titles' });
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/shared/components/chip';
+import { Screen } from '@/shared/components/screen';
+import { TabHeader } from '@/shared/components/tab-header';
+import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
+
+import { SearchField } from './search-field';
+import { updateSearchQuery, useSearchQueryStore } from './search-query-store';
+import { SearchResults } from './search-results';
+import { SCOPE_TEXTS, SEARCH_SCOPES } from './search-scopes';
+
+export function SearchScreen(): ReactElement {
+  const query = useSearchQueryStore();
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <TabHeader overline="Your entries" title="Search" />
+        <SearchField
+          text={query.text}
+          placeholder={SCOPE_TEXTS[query.scope].placeholder}
+          onChangeText={(text) => updateSearchQuery({ text })}
+        />
+        <View role="radiogroup" aria-label="Where to search" style={styles.scopes}>
+          {SEARCH_SCOPES.map((scope) => (
+            <Chip
+              key={scope}
+              role="radio"
+              label={SCOPE_TEXTS[scope].label}
+              isSelected={scope === query.scope}
+              onPress={() => updateSearchQuery({ scope })}
+            />
+          ))}
+        </View>
+      </View>
+      <SearchResults query={query} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
+  scopes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});
