@@ -4,6 +4,7 @@ import { systemClock } from '@/infrastructure/platform/system-clock';
 
 import { previewControls } from './preview-controls';
 import { getPreviewOptions } from './preview-options';
+import { installSampleJournal } from './sample/install-sample-journal';
 import { openBrowserFileStore } from './stand-ins/browser-file-store';
 import { browserImageProcessor } from './stand-ins/browser-image-processor';
 import { BrowserPager } from './stand-ins/browser-pager';
@@ -11,15 +12,10 @@ import { createBrowserPhotoPicker } from './stand-ins/browser-photo-picker';
 import { injectDatabaseFaults, injectFileFaults } from './stand-ins/fault-injection';
 import { webCrypto, webRandomSource } from './stand-ins/web-crypto';
 
-/** Each value of the `journal` option has its own database and files. */
-export async function createPreviewDependencies(): Promise<AppDependencies> {
-  const { journal: journalName } = getPreviewOptions();
-  const fileStore = await openBrowserFileStore(journalName);
-
+async function createStandIns(databaseName: string): Promise<AppDependencies> {
   return {
-    openConnection: async () =>
-      injectDatabaseFaults(await openExpoSqliteConnection(`${journalName}.db`)),
-    fileStore: injectFileFaults(fileStore),
+    openConnection: () => openExpoSqliteConnection(databaseName),
+    fileStore: await openBrowserFileStore(databaseName),
     photoPicker: createBrowserPhotoPicker(),
     imageProcessor: browserImageProcessor,
     nativeCrypto: webCrypto,
@@ -35,5 +31,19 @@ export async function createPreviewDependencies(): Promise<AppDependencies> {
     },
     Pager: BrowserPager,
     pickersReportBackground: false,
+  };
+}
+
+/** Each value of the `journal` option has its own database and files. */
+export async function createPreviewDependencies(): Promise<AppDependencies> {
+  const { journal: journalName } = getPreviewOptions();
+  const databaseName = `${journalName}.db`;
+  const standIns = await createStandIns(databaseName);
+  if (journalName !== 'empty') await installSampleJournal(standIns, journalName, databaseName);
+
+  return {
+    ...standIns,
+    openConnection: () => standIns.openConnection().then(injectDatabaseFaults),
+    fileStore: injectFileFaults(standIns.fileStore),
   };
 }

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LockHost } from '@/features/lock/lock-host';
 import { FeedbackHost } from '@/shared/feedback/feedback-host';
 import { PortalHost } from '@/shared/overlay/portal';
 import { useTheme } from '@/shared/theme/theme-provider';
@@ -19,6 +20,7 @@ export function RootLayout(): ReactElement {
       <PortalHost>
         <Stack screenOptions={{ headerShown: false }} />
         <FeedbackHost />
+        <LockHost />
       </PortalHost>
     </ThemeProvider>
   );

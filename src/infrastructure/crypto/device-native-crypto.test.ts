@@ -4,6 +4,9 @@ import { TurboModuleRegistry } from 'react-native';
 
 import { createDeviceNativeCrypto } from './device-native-crypto';
 
+type Bytes = Uint8Array;
+type Options = { nonce: { bytes: Bytes }; additionalData: Bytes; output?: string };
+
 const mockPbkdf2 = jest.fn();
 
 jest.mock('react-native-quick-crypto', () => ({ pbkdf2: mockPbkdf2 }));
@@ -12,8 +15,6 @@ jest.mock('react-native-quick-crypto', () => ({ pbkdf2: mockPbkdf2 }));
 jest.mock('expo-crypto', () => {
   const { createCipheriv, createDecipheriv } = require('node:crypto');
   const { Buffer } = require('node:buffer');
-  type Bytes = Uint8Array;
-  type Options = { nonce: { bytes: Bytes }; additionalData: Bytes; output?: string };
   return {
     AESEncryptionKey: { import: async (bytes: Bytes) => ({ bytes }) },
     AESSealedData: { fromCombined: (bytes: Bytes) => ({ bytes }) },
