@@ -44,6 +44,8 @@ export interface EntryListRepository {
   listRecentEntries(): Promise<EntrySummary[]>;
   /** Newest `entryDate` first, then newest `createdAt`. */
   listEntries(filter: EntryFilter, after: ListCursor | null): Promise<SummaryPage>;
+  /** The first row of `listEntries`, or null if it has none. */
+  findLatestEntry(filter: EntryFilter): Promise<EntrySummary | null>;
   countEntries(filter: EntryFilter): Promise<number>;
   /** Newest `updatedAt` first. */
   listDrafts(after: ListCursor | null): Promise<SummaryPage>;

@@ -118,6 +118,10 @@ export function createEntryListRepository(database: Database): EntryListReposito
   return {
     listRecentEntries: () => selectSummaries(RECENT_ENTRIES, null, RECENT_ENTRY_COUNT),
     listEntries: (filter, after) => selectPage(createFilterSelection(filter), after),
+    async findLatestEntry(filter) {
+      const [summary = null] = await selectSummaries(createFilterSelection(filter), null, 1);
+      return summary;
+    },
     countEntries: (filter) => countRows(createFilterSelection(filter)),
     listDrafts: (after) => selectPage(DRAFTS, after),
     countDrafts: () => countRows(DRAFTS),
