@@ -23,6 +23,11 @@ function selectRows<Row>(database: Database, sql: string, parameters: readonly S
   }
 }
 
+function rollBackOpenTransaction(database: Database): void {
+  // SAVEPOINT opens a transaction if there is none, so that ROLLBACK always has one to end.
+  database.run('SAVEPOINT export; ROLLBACK');
+}
+
 /** Real SQLite, in memory. `fileBytes` is the content of an existing database file. */
 export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJsConnection> {
   sqlJs ??= initializeSqlJs();
@@ -34,6 +39,7 @@ export async function openSqlJsConnection(fileBytes?: Uint8Array): Promise<SqlJs
     selectRows: async (sql, parameters = []) => selectRows(database, sql, parameters),
     close: async () => database.close(),
     exportBytes() {
+      rollBackOpenTransaction(database);
       // sql.js reopens the file to export it, which resets the connection's PRAGMAs.
       const restoreStatements = CONNECTION_PRAGMAS.map(
         (name) => `PRAGMA ${name} = ${database.exec(`PRAGMA ${name}`)[0]?.values[0]?.[0]}`,

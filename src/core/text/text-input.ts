@@ -1,6 +1,6 @@
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
-// With the `u` flag, this class matches a surrogate only when it is unpaired.
-const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+// No `u` flag: Babel's rewrite of a lone-surrogate class also consumes the preceding character.
+const PAIRED_OR_LONE_SURROGATE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
 export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
@@ -8,7 +8,9 @@ export function countCodePoints(text: string): number {
 
 /** Removes NUL, at which iOS truncates SQLite strings, and replaces what UTF-8 cannot encode. */
 export function sanitizeText(text: string): string {
-  return text.replaceAll('\0', '').replace(LONE_SURROGATE, '\uFFFD');
+  return text
+    .replaceAll('\0', '')
+    .replace(PAIRED_OR_LONE_SURROGATE, (match) => (match.length === 2 ? match : '\uFFFD'));
 }
 
 export function isBlank(text: string): boolean {
