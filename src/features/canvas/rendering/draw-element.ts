@@ -9,17 +9,20 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 
-import type {
-  ElementBox,
-  ImageElement,
-  Pen,
-  Rect,
-  StrokeElement,
-  TextElement,
+import {
+  PAGE_HEIGHT,
+  PAGE_WIDTH,
+  type ElementBox,
+  type ImageElement,
+  type PaperBackground,
+  type Pen,
+  type Rect,
+  type StrokeElement,
+  type TextElement,
 } from '@/core/canvas/canvas-types';
 import { getSourceRect, getStrokes } from '@/core/canvas/stroke-elements';
 import { formatStrokePath } from '@/core/canvas/stroke-path';
-import { THEMES } from '@/shared/theme/colors';
+import { PAPER_COLORS, THEMES } from '@/shared/theme/colors';
 
 import type { CanvasFonts } from './canvas-fonts';
 import { layOutParagraph, TEXT_SIDE_PADDING } from './text-layout';
@@ -57,11 +60,16 @@ function drawInk(canvas: SkCanvas, pathData: string, pen: Pen): void {
   path.dispose();
 }
 
-export function fillRect(canvas: SkCanvas, rect: Rect, color: string): void {
+function fillRect(canvas: SkCanvas, rect: Rect, color: string): void {
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
   canvas.drawRect(rect, paint);
   paint.dispose();
+}
+
+export function drawPaper(canvas: SkCanvas, background: PaperBackground): void {
+  const pageRect = { x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_HEIGHT };
+  fillRect(canvas, pageRect, PAPER_COLORS[background]);
 }
 
 /** Fills `targetRect` with the centre of `image`, cropping what does not fit. */

@@ -1,0 +1,102 @@
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+
+import type { Size } from '@/core/canvas/canvas-types';
+import { transformBox } from '@/core/canvas/element-transform';
+import type {
+  GestureCommand,
+  GestureContext,
+  GestureStep,
+} from '@/core/canvas/gestures/gesture-types';
+import { applyPointersDown } from '@/core/canvas/gestures/pointer-down';
+import { applyPointersMove } from '@/core/canvas/gestures/pointer-move';
+import { applyPointersUp, cancelGesture } from '@/core/canvas/gestures/pointer-up';
+import { isPageFull } from '@/core/canvas/page-elements';
+
+import { tryEdit, useEditorState, useEditorStore } from '../state/editor-context';
+import { runGestureCommand } from '../state/gesture-actions';
+import type { StageValues } from './stage-values';
+
+/** Shows a command's result at once, without waiting for the JavaScript thread. */
+function previewCommand({ selection, pendingPaths }: StageValues, command: GestureCommand): void {
+  'worklet';
+  const currentSelection = selection.get();
+  if (command.type === 'addStroke') {
+    pendingPaths.set(pendingPaths.get().concat([command.pathData]));
+  } else if (command.type === 'select') {
+    selection.set(null);
+  } else if (command.type === 'transform' && currentSelection !== null) {
+    const box = transformBox(currentSelection.box, command.transform);
+    selection.set({ ...currentSelection, box });
+  }
+}
+
+function applyStep(
+  values: StageValues,
+  { state, commands }: GestureStep,
+  runCommand: (command: GestureCommand) => void,
+): void {
+  'worklet';
+  values.gesture.set(state);
+  if (state.viewport !== null) values.viewport.set(state.viewport);
+  for (const command of commands) {
+    previewCommand(values, command);
+    scheduleOnRN(runCommand, command);
+  }
+}
+
+function removeOldestPendingPath({ pendingPaths }: StageValues): void {
+  'worklet';
+  pendingPaths.set(pendingPaths.get().slice(1));
+}
+
+/** Waits two frames for the page's new picture. Ink that shows twice meanwhile looks the same. */
+function releasePendingPath(values: StageValues): void {
+  requestAnimationFrame(() =>
+    requestAnimationFrame(() => scheduleOnUI(removeOldestPendingPath, values)),
+  );
+}
+
+export function useStageGesture(values: StageValues, stageSize: Size): PanGesture {
+  const store = useEditorStore();
+  const tool = useEditorState((state) => state.tool);
+  const isFull = useEditorState((state) => isPageFull(state.page));
+  const { gesture, viewport, selection } = values;
+
+  const runCommand = (command: GestureCommand): void => {
+    if (command.type === 'addStroke') releasePendingPath(values);
+    tryEdit(() => runGestureCommand(store, command));
+  };
+
+  const getContext = (): GestureContext => {
+    'worklet';
+    const selectedBox = selection.get()?.box ?? null;
+    const time = Date.now();
+    return { tool, isPageFull: isFull, stageSize, viewport: viewport.get(), selectedBox, time };
+  };
+
+  const cancel = (): void => {
+    'worklet';
+    applyStep(values, cancelGesture(gesture.get()), runCommand);
+  };
+
+  // The pan claims the touches. Its raw touch events have no activation threshold, so ink starts at
+  // the touch-down point, and one state machine sees every finger.
+  return usePanGesture({
+    testID: 'canvas-gesture',
+    minDistance: 0,
+    onTouchesDown: ({ changedTouches }) => {
+      'worklet';
+      applyStep(values, applyPointersDown(gesture.get(), changedTouches, getContext()), runCommand);
+    },
+    onTouchesMove: ({ changedTouches }) => {
+      'worklet';
+      applyStep(values, applyPointersMove(gesture.get(), changedTouches, getContext()), runCommand);
+    },
+    onTouchesUp: ({ changedTouches }) => {
+      'worklet';
+      applyStep(values, applyPointersUp(gesture.get(), changedTouches, getContext()), runCommand);
+    },
+    onTouchesCancel: cancel,
+  });
+}
