@@ -57,5 +57,5 @@ export function PasswordPrompt(props: PasswordPromptProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.md },
+  form: { gap: SPACING.md, marginTop: SPACING.sm },
 });

@@ -66,7 +66,7 @@ export function SecretPrompt(props: SecretPromptProps): ReactElement {
         tone={isBackoffShown ? 'secondary' : 'accent'}
         title={isBackoffShown ? 'Too many attempts' : TITLES[purpose][secretKind]}
       >
-        <View style={styles.status}>
+        <View style={isPattern && styles.patternStatus}>
           {isBackoffShown && <BackoffCountdown remainingSeconds={backoffSeconds} />}
           {isPattern && check.isChecking && <Text color="textSecondary">Checking…</Text>}
           {isPattern && errorMessage !== null && (
@@ -102,7 +102,8 @@ export function SecretPrompt(props: SecretPromptProps): ReactElement {
 
 const styles = StyleSheet.create({
   prompt: { gap: SPACING.xs },
-  status: { minHeight: 22 },
+  // Reserves a line, so that a message does not move the grid under the finger.
+  patternStatus: { minHeight: 22 },
   footer: { minHeight: 48, justifyContent: 'center' },
   forgotLink: { alignSelf: 'center', justifyContent: 'center', paddingHorizontal: SPACING.md },
   forgotLabel: { textDecorationLine: 'underline' },

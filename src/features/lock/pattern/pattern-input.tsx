@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
@@ -13,12 +13,12 @@ import {
 import { Button } from '@/shared/components/button';
 import { SPACING } from '@/shared/theme/tokens';
 
+import { useIsShortWindow } from '../use-is-short-window';
 import { PatternDot } from './pattern-dot';
 import { PatternTrail } from './pattern-trail';
 import { usePatternStroke } from './use-pattern-stroke';
 
 const REJECTION_DURATION_MS = 900;
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface PatternInputProps {
   readonly isDisabled?: boolean;
@@ -32,7 +32,7 @@ interface PatternInputProps {
 /** The 3x3 grid. A pattern is one stroke, or a series of taps followed by "Done". */
 export function PatternInput(props: PatternInputProps): ReactElement {
   const { isDisabled = false, footer, onDrawStart, onSubmit } = props;
-  const cellSize = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 80 : 92;
+  const cellSize = useIsShortWindow() ? 80 : 92;
   const [status, setStatus] = useState<'editing' | 'submitted' | 'rejected'>('editing');
   const [tappedPattern, setTappedPattern] = useState<Pattern>([]);
   const isEnabled = !isDisabled && status !== 'submitted';
@@ -140,7 +140,12 @@ export function PatternInput(props: PatternInputProps): ReactElement {
 
 const styles = StyleSheet.create({
   input: { gap: SPACING.sm },
-  grid: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap' },
+  grid: {
+    alignSelf: 'center',
+    // Dot 0 stays on the left in a right-to-left layout, as touch coordinates do.
+    flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row',
+    flexWrap: 'wrap',
+  },
   dimmed: { opacity: 0.4 },
   actions: { flexDirection: 'row', gap: SPACING.md },
   action: { flex: 1 },

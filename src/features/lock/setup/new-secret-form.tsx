@@ -8,6 +8,7 @@ import { RADII, SPACING } from '@/shared/theme/tokens';
 
 import { LockNote } from '../lock-note';
 import { useAppStatus } from '../use-app-status';
+import { useIsShortWindow } from '../use-is-short-window';
 import { NewPasswordForm } from './new-password-form';
 import { NewPatternForm } from './new-pattern-form';
 
@@ -25,10 +26,11 @@ export function NewSecretForm({ submitLabel, onSubmit }: NewSecretFormProps): Re
   const styles = useStyles();
   const [kind, setKind] = useState<SecretKind>('password');
   const isInBackground = useAppStatus() === 'background';
+  const isShortWindow = useIsShortWindow();
   const KindForm = kind === 'password' ? NewPasswordForm : NewPatternForm;
 
   return (
-    <View style={styles.form}>
+    <View style={isShortWindow ? styles.compactForm : styles.form}>
       <View role="radiogroup" aria-label="Kind of lock" style={styles.kindOptions}>
         {KIND_OPTIONS.map((option) => (
           <Chip
@@ -43,7 +45,7 @@ export function NewSecretForm({ submitLabel, onSubmit }: NewSecretFormProps): Re
       </View>
       <View style={styles.warning}>
         <LockNote icon="warning" color="onSecondaryContainer">
-          {`A forgotten ${kind} cannot be recovered, and neither can the entries it protects.`}
+          {`A forgotten ${kind} cannot be recovered, nor can the entries it protects.`}
         </LockNote>
       </View>
       {/* Unmounting discards whatever was typed or drawn. */}
@@ -61,7 +63,8 @@ export function NewSecretForm({ submitLabel, onSubmit }: NewSecretFormProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  form: { gap: SPACING.md },
+  form: { gap: SPACING.lg, paddingTop: SPACING.sm },
+  compactForm: { gap: SPACING.sm },
   kindOptions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
