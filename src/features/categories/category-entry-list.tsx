@@ -24,14 +24,14 @@ function CategoryHeading({ category }: CategoryEntryListProps): ReactElement {
   return (
     <View style={styles.heading}>
       <CategoryTile category={category} />
-      <Text role="heading" variant="headline" style={styles.name}>
-        {category?.name ?? UNCATEGORIZED_LABEL}
-      </Text>
-      {counts && (
-        <Text variant="meta" color="textTertiary">
-          {formatCount(entryCount ?? 0, 'entry', 'entries')}
+      <View style={styles.titles}>
+        <Text role="heading" variant="sectionTitle">
+          {category?.name ?? UNCATEGORIZED_LABEL}
         </Text>
-      )}
+        <Text variant="meta" color="textTertiary">
+          {counts ? formatCount(entryCount ?? 0, 'entry', 'entries') : ' '}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.lg,
   },
-  name: { flex: 1 },
+  titles: { flex: 1 },
 });

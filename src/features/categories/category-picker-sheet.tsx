@@ -12,52 +12,40 @@ import { CategoryListSkeleton } from './category-list-skeleton';
 import { CategoryTile } from './category-tile';
 import { NewCategoryForm } from './new-category-form';
 
-interface CategoryPickerProps {
+interface CategoryChoicesProps {
   /** Null stands for Uncategorized, here and in `onSelect`. */
   readonly selectedCategoryId: string | null;
   readonly onSelect: (categoryId: string | null) => void;
 }
 
-interface CategoryPickerSheetProps extends CategoryPickerProps {
+interface CategoryPickerSheetProps extends CategoryChoicesProps {
   readonly isOpen: boolean;
   readonly title?: string;
   /** Also called after `onSelect`. */
   readonly onClose: () => void;
 }
 
-function CategoryPicker({ selectedCategoryId, onSelect }: CategoryPickerProps): ReactElement {
+function CategoryChoices({ selectedCategoryId, onSelect }: CategoryChoicesProps): ReactElement {
   const { data: categories, error, refetch } = useCategories();
-  const [isCreating, setIsCreating] = useState(false);
-
-  if (isCreating) {
-    return (
-      <NewCategoryForm
-        onCreated={(category) => onSelect(category.id)}
-        onCancel={() => setIsCreating(false)}
-      />
-    );
-  }
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (categories === undefined) return <CategoryListSkeleton />;
 
   return (
-    <>
-      <ListGroup>
-        {[null, ...categories].map((category) => (
-          <ListRow
-            key={category?.id ?? UNCATEGORIZED_LABEL}
-            title={category?.name ?? UNCATEGORIZED_LABEL}
-            leading={<CategoryTile category={category} />}
-            isSelected={(category?.id ?? null) === selectedCategoryId}
-            onPress={() => onSelect(category?.id ?? null)}
-          />
-        ))}
-      </ListGroup>
-      <Button label="New category" icon="add" variant="tonal" onPress={() => setIsCreating(true)} />
-    </>
+    <ListGroup>
+      {[null, ...categories].map((category) => (
+        <ListRow
+          key={category?.id ?? UNCATEGORIZED_LABEL}
+          title={category?.name ?? UNCATEGORIZED_LABEL}
+          leading={<CategoryTile category={category} />}
+          isSelected={(category?.id ?? null) === selectedCategoryId}
+          onPress={() => onSelect(category?.id ?? null)}
+        />
+      ))}
+    </ListGroup>
   );
 }
 
+/** "New category" replaces the choices with the form, and selects the category that it adds. */
 export function CategoryPickerSheet({
   isOpen,
   title = 'Category',
@@ -65,14 +53,32 @@ export function CategoryPickerSheet({
   onSelect,
   onClose,
 }: CategoryPickerSheetProps): ReactElement {
+  const [isCreating, setIsCreating] = useState(false);
+  const closeForm = (): void => setIsCreating(false);
+
   function selectCategory(categoryId: string | null): void {
     onSelect(categoryId);
     onClose();
+    closeForm();
   }
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
-      <CategoryPicker selectedCategoryId={selectedCategoryId} onSelect={selectCategory} />
-    </Sheet>
+    <>
+      <Sheet isOpen={isOpen && !isCreating} title={title} onClose={onClose}>
+        <CategoryChoices selectedCategoryId={selectedCategoryId} onSelect={selectCategory} />
+        <Button
+          label="New category"
+          icon="add"
+          variant="tonal"
+          onPress={() => setIsCreating(true)}
+        />
+      </Sheet>
+      <Sheet isOpen={isOpen && isCreating} title="New category" onClose={closeForm}>
+        <NewCategoryForm
+          onCreated={(category) => selectCategory(category.id)}
+          onCancel={closeForm}
+        />
+      </Sheet>
+    </>
   );
 }

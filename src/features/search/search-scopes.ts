@@ -16,14 +16,14 @@ export const SCOPE_TEXTS: Readonly<Record<SearchScope, ScopeTexts>> = {
     label: 'Titles & tags',
     placeholder: 'Title, tag or category',
     introduction: 'Type two or more letters of a title, a tag or a category.',
-    noMatchMessage: 'No title, tag or category has these words. They may be in an entry’s text.',
-    switchLabel: 'Search in the text',
+    noMatchMessage: 'No title, tag or category has these words.',
+    switchLabel: 'Search titles & tags',
   },
   text: {
     label: 'In the text',
     placeholder: 'Words you wrote',
     introduction: 'Type two or more letters of anything you wrote in an entry or on its canvas.',
     noMatchMessage: 'No entry’s text has these words. Protected entries aren’t searched.',
-    switchLabel: 'Search titles & tags',
+    switchLabel: 'Search in the text',
   },
 };

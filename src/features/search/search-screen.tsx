@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLockListener } from '@/features/lock/use-lock-listener';
 import { Chip } from '@/shared/components/chip';
 import { Screen } from '@/shared/components/screen';
 import { TabHeader } from '@/shared/components/tab-header';
@@ -13,6 +14,9 @@ import { SCOPE_TEXTS, SEARCH_SCOPES } from './search-scopes';
 
 export function SearchScreen(): ReactElement {
   const query = useSearchQueryStore();
+  // The text can be a tag that was tapped in a protected entry.
+  useLockListener(() => updateSearchQuery({ text: '' }));
+
   return (
     <Screen>
       <View style={styles.header}>
@@ -40,6 +44,12 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.sm },
-  scopes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  header: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING },
+  scopes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.sm,
+  },
 });

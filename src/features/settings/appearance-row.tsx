@@ -49,7 +49,7 @@ export function AppearanceRow(): ReactElement {
             <ListRow
               icon="smartphone"
               title={APPEARANCE_LABELS.system}
-              subtitle="Green in light mode, Dark in dark mode"
+              subtitle="Switches between Green and Dark"
               isSelected={appearance === 'system'}
               onPress={() => updateSettings({ appearance: 'system' })}
             />

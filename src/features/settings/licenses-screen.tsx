@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ListGroup } from '@/shared/components/list-group';
 import { ListRow } from '@/shared/components/list-row';
@@ -38,24 +38,22 @@ export function LicensesScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Open-source licences" />
-      <ScreenScrollView>
-        <View style={styles.sections}>
-          <Text variant="excerpt" color="textSecondary">
-            Inkfold is built with these projects. Our thanks go to the people who make them.
-          </Text>
-          {SECTIONS.map(({ title, licenses }) => (
-            <ListGroup key={title} title={title}>
-              {licenses.map((license) => (
-                <LicenseRow key={license.packageName} {...license} />
-              ))}
-            </ListGroup>
-          ))}
-        </View>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <Text variant="excerpt" color="textSecondary">
+          Inkfold is built with these projects. Our thanks go to the people who make them.
+        </Text>
+        {SECTIONS.map(({ title, licenses }) => (
+          <ListGroup key={title} title={title}>
+            {licenses.map((license) => (
+              <LicenseRow key={license.packageName} {...license} />
+            ))}
+          </ListGroup>
+        ))}
       </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: SPACING.lg, paddingTop: SPACING.sm },
+  content: { paddingTop: SPACING.lg },
 });

@@ -1,14 +1,12 @@
 import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { LockSettingsRow } from '@/features/lock/lock-settings-row';
 import { ListGroup } from '@/shared/components/list-group';
 import { ListRow } from '@/shared/components/list-row';
 import { Screen, ScreenScrollView } from '@/shared/components/screen';
 import { TabHeader } from '@/shared/components/tab-header';
-import { SPACING } from '@/shared/theme/tokens';
 
 import { AppearanceRow } from './appearance-row';
 import { DefaultCategoryRow } from './default-category-row';
@@ -21,32 +19,26 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <ScreenScrollView hasBottomInset={false}>
         <TabHeader overline="Inkfold" title="Settings" />
-        <View style={styles.sections}>
-          <PrivacyCard />
-          <ListGroup title="Privacy">
-            <LockSettingsRow />
-          </ListGroup>
-          <ListGroup title="Journal">
-            <DefaultCategoryRow />
-            <AppearanceRow />
-          </ListGroup>
-          <ListGroup title="Storage">
-            <StorageUsageRow />
-          </ListGroup>
-          <ListGroup title="About">
-            <ListRow icon="info" title="Version" value={Constants.expoConfig?.version} />
-            <ListRow
-              icon="description"
-              title="Open-source licences"
-              onPress={() => router.push('/licenses')}
-            />
-          </ListGroup>
-        </View>
+        <PrivacyCard />
+        <ListGroup title="Privacy">
+          <LockSettingsRow />
+        </ListGroup>
+        <ListGroup title="Journal">
+          <DefaultCategoryRow />
+          <AppearanceRow />
+        </ListGroup>
+        <ListGroup title="Storage">
+          <StorageUsageRow />
+        </ListGroup>
+        <ListGroup title="About">
+          <ListRow icon="info" title="Version" value={Constants.expoConfig?.version} />
+          <ListRow
+            icon="description"
+            title="Open-source licences"
+            onPress={() => router.push('/licenses')}
+          />
+        </ListGroup>
       </ScreenScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { gap: SPACING.lg },
-});
