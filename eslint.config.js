@@ -65,6 +65,12 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
+    files: ['**/*.test.js'],
+    languageOptions: {
+      globals: { afterAll: false, beforeAll: false, describe: false, expect: false, it: false },
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',

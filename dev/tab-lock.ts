@@ -1,3 +1,5 @@
+import { showNotice } from './notice';
+
 const NOTICE_DELAY_MS = 1000;
 
 /**
@@ -5,10 +7,10 @@ const NOTICE_DELAY_MS = 1000;
  * expo-sqlite's web build opens its files exclusively, so only one tab can use them.
  */
 export async function acquireTabLock(): Promise<void> {
-  const notice = document.createElement('p');
-  notice.textContent = 'The Inkfold preview is open in another tab. Close it to continue here.';
-  notice.style.cssText = 'position: fixed; inset: 40% 24px; text-align: center; font: 18px serif';
-  const noticeTimer = setTimeout(() => document.body.append(notice), NOTICE_DELAY_MS);
+  let notice: HTMLElement | undefined;
+  const noticeTimer = setTimeout(() => {
+    notice = showNotice('The Inkfold preview is open in another tab. Close it to continue here.');
+  }, NOTICE_DELAY_MS);
 
   await new Promise<void>((resolve) => {
     void navigator.locks.request('inkfoldPreview', () => {
@@ -18,5 +20,5 @@ export async function acquireTabLock(): Promise<void> {
   });
 
   clearTimeout(noticeTimer);
-  notice.remove();
+  notice?.remove();
 }

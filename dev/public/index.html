@@ -18,6 +18,12 @@
       #root {
         display: flex;
       }
+      .notice {
+        position: fixed;
+        inset: 40% 24px auto;
+        font: 18px serif;
+        text-align: center;
+      }
 
       /* As on a phone: inputs grow with their text and have no focus ring; scrollbars take no space. */
       textarea {

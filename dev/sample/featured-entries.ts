@@ -144,7 +144,7 @@ export const FEATURED_ENTRIES: readonly SampleEntry[] = [
   },
   {
     age: { years: 1 },
-    title: 'Sunrise from the marker stone',
+    title: 'Up for the sunrise',
     body: 'Climbed up in the dark with one torch between three of us. Mara brought a flask and forgot the cups. Nobody minded.',
     categoryName: 'Travel',
     mood: 5,

@@ -7,6 +7,7 @@ import type { AppDependencies } from '@/application/app-dependencies';
 import { skiaImageRenderer } from '@/features/canvas/rendering/skia-image-renderer';
 
 import { openSqlJsConnection } from '../../test/support/sql-js-connection';
+import { showNotice } from '../notice';
 import { writeSampleJournal, type SampleJournalName } from './write-sample-journal';
 
 /** Writing happens in memory, because each expo-sqlite call is a round trip to a web worker. */
@@ -17,6 +18,7 @@ async function createDatabaseBytes(
   // sql.js keeps the result of its first initialization, which openSqlJsConnection then reuses.
   await initializeSqlJs({ locateFile: () => Asset.fromModule(sqlJsWasm).uri });
   const connection = await openSqlJsConnection();
+  await connection.executeScript('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
   await writeSampleJournal(
     { ...dependencies, imageRenderer: skiaImageRenderer, openConnection: async () => connection },
     journalName,
@@ -35,10 +37,12 @@ export async function installSampleJournal(
   const destDatabase = await openDatabaseAsync(databaseName, { useNewConnection: true });
   const hasTables = (await destDatabase.getFirstAsync('SELECT 1 FROM sqlite_schema')) !== null;
   if (!hasTables) {
+    const notice = showNotice('Writing the sample journal…');
     const databaseBytes = await createDatabaseBytes(dependencies, journalName);
     const sourceDatabase = await deserializeDatabaseAsync(databaseBytes);
     await backupDatabaseAsync({ sourceDatabase, destDatabase });
     await sourceDatabase.closeAsync();
+    notice.remove();
   }
   await destDatabase.closeAsync();
 }

@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 50;
 const NEWER_SCHEMA_VERSION = 999;
 
 /** Matches the queries of screens, and none of those that open the journal. */
-const SCREEN_QUERY = /\bFROM (Entry|Category|Tag)\b/;
+const SCREEN_QUERY = /\bFROM (Entry|Category|Tag)\b|\bpragma_page_count\b/;
 const SPACE_CONSUMING_STATEMENT = /^\s*(INSERT|UPDATE|REPLACE)\b/;
 
 async function waitWhileDatabaseIsSlow(): Promise<void> {

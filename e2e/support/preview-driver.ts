@@ -73,8 +73,11 @@ export class PreviewDriver {
   }
 
   private async waitForFirstScreen(): Promise<void> {
-    const firstElement = this.page.locator('#root [role]').first();
+    const startupError = this.page.locator('#startup-error');
+    const firstElement = this.page.locator('#root [role]').or(startupError).first();
     await firstElement.waitFor({ state: 'attached', timeout: STARTUP_TIMEOUT_MS });
+    const [errorMessage] = await startupError.allTextContents();
+    if (errorMessage) throw new Error(errorMessage);
   }
 
   // react-native-web derives AppState from the document's visibility.

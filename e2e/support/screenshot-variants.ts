@@ -13,7 +13,10 @@ const PHONES = [
 ];
 
 async function waitForRendering(page: Page): Promise<void> {
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  // A lazy image on a hidden screen never loads.
+  await page.waitForFunction(() =>
+    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+  );
   await page.evaluate(async (frameCount) => {
     for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame);
   }, SETTLE_FRAME_COUNT);

@@ -56,11 +56,14 @@ function StartupGate({ dependencies, children }: AppProvidersProps): ReactNode {
     );
   }
 
+  const { journal } = result;
+  // Cached rows may have caused a render error, so Retry reads everything again.
+  const reloadQueries = (): void => journal.changes.notifyChange('journal');
   return (
-    <JournalProvider journal={result.journal}>
+    <JournalProvider journal={journal}>
       <StoredThemeProvider>
         <AppChrome />
-        <RenderErrorBoundary>{children}</RenderErrorBoundary>
+        <RenderErrorBoundary onRetry={reloadQueries}>{children}</RenderErrorBoundary>
       </StoredThemeProvider>
     </JournalProvider>
   );

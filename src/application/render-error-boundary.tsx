@@ -3,6 +3,8 @@ import { Component, type ReactNode } from 'react';
 import { RootErrorScreen } from './root-error-screen';
 
 interface RenderErrorBoundaryProps {
+  /** Called before the children mount again. */
+  readonly onRetry: () => void;
   readonly children: ReactNode;
 }
 
@@ -21,13 +23,18 @@ export class RenderErrorBoundary extends Component<
     return { hasError: true };
   }
 
+  private readonly handleRetry = (): void => {
+    this.props.onRetry();
+    this.setState({ hasError: false });
+  };
+
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
       <RootErrorScreen
         title="Something went wrong"
         message="Inkfold couldn’t show this screen. Your saved entries and drafts are still on this device."
-        onRetry={() => this.setState({ hasError: false })}
+        onRetry={this.handleRetry}
       />
     );
   }
