@@ -1,4 +1,4 @@
-import type { AccessibilityProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import type { Size } from '@/core/canvas/canvas-types';
 import { moveViewport, type Viewport } from '@/core/canvas/viewport';
@@ -18,7 +18,7 @@ export const DIRECTIONS = [
 
 export function getAccessibilityActionProps(
   actions: readonly AccessibilityAction[],
-): AccessibilityProps {
+): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   return {
     accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
     onAccessibilityAction: ({ nativeEvent }) =>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
@@ -34,7 +34,7 @@ export function TextEditLayer({
   scrollOffset,
 }: TextEditLayerProps): ReactElement {
   const store = useEditorStore();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const [visibleSize, handleVisibleLayout] = useLayoutSize();

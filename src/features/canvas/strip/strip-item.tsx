@@ -33,8 +33,7 @@ import {
 
 const SLIDE_TIMING = { duration: 160 };
 /** In a strip that scrolls, a drag must be told apart from a scroll by a long press. */
-const LONG_PRESS_ACTIVATION = { activateAfterLongPress: 250 };
-const IMMEDIATE_ACTIVATION = { minDistance: 6 };
+const LONG_PRESS_MS = 250;
 
 interface StripItemProps {
   readonly page: CanvasPage;
@@ -77,7 +76,7 @@ export function StripItem(props: StripItemProps): ReactElement {
 
   const gesture = usePanGesture({
     testID: `page-drag-${index}`,
-    ...(isStripScrollable ? LONG_PRESS_ACTIVATION : IMMEDIATE_ACTIVATION),
+    activateAfterLongPress: isStripScrollable ? LONG_PRESS_MS : 0,
     onBegin: ({ absoluteX }) => {
       'worklet';
       grabOffset.set(absoluteX - (index * SLOT_WIDTH - scrollX.get()));
