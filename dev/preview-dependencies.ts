@@ -5,6 +5,7 @@ import { systemClock } from '@/infrastructure/platform/system-clock';
 import { previewControls } from './preview-controls';
 import { getPreviewOptions } from './preview-options';
 import { installSampleJournal } from './sample/install-sample-journal';
+import { browserBackupFilePicker } from './stand-ins/browser-backup-file-picker';
 import { openBrowserFileStore } from './stand-ins/browser-file-store';
 import { browserImageProcessor } from './stand-ins/browser-image-processor';
 import { BrowserPager } from './stand-ins/browser-pager';
@@ -17,6 +18,7 @@ async function createStandIns(databaseName: string): Promise<AppDependencies> {
     openConnection: () => openExpoSqliteConnection(databaseName),
     fileStore: await openBrowserFileStore(databaseName),
     photoPicker: createBrowserPhotoPicker(),
+    backupFilePicker: browserBackupFilePicker,
     imageProcessor: browserImageProcessor,
     nativeCrypto: webCrypto,
     randomSource: webRandomSource,

@@ -49,6 +49,9 @@ export const webCrypto: NativeCrypto = {
     const plaintext = await decrypt(input);
     return btoa(Array.from(plaintext, (byte) => String.fromCharCode(byte)).join(''));
   },
+
+  computeSha256: async (bytes) =>
+    new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice())),
 };
 
 export const webRandomSource: RandomSource = {

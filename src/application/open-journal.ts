@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { createBackupService } from '@/core/backup/backup-service';
 import type { ImageRenderer } from '@/core/canvas/image-renderer';
 import { createCategoryService } from '@/core/categories/category-service';
 import { createChangeNotifier } from '@/core/change-notifier';
@@ -15,6 +16,7 @@ import { createKeyStore } from '@/core/lock/key-store';
 import { createLockService } from '@/core/lock/lock-service';
 import { createPayloadCipher } from '@/core/lock/payload-cipher';
 import { createPhotoFiles } from '@/core/photos/photo-files';
+import type { BackupFilePicker } from '@/core/platform/backup-file-picker';
 import type { FileStore } from '@/core/platform/file-store';
 import type { NativeCrypto } from '@/core/platform/native-crypto';
 import type { ImageProcessor, PhotoPicker } from '@/core/platform/photo-import';
@@ -34,6 +36,7 @@ export interface JournalDependencies {
   openConnection(): Promise<ClosableSqlConnection>;
   readonly fileStore: FileStore;
   readonly photoPicker: PhotoPicker;
+  readonly backupFilePicker: BackupFilePicker;
   readonly imageProcessor: ImageProcessor;
   readonly imageRenderer: ImageRenderer;
   readonly nativeCrypto: NativeCrypto;
@@ -66,6 +69,11 @@ async function createJournal(device: JournalDependencies, database: Database): P
   };
   const dependencies = { ...components, entryStore: createEntryStore(components) };
   const lock = createLockService(dependencies, await repositories.lockRepository.readLockConfig());
+  const lifecycle = createAppLifecycle({
+    ...device,
+    flushDrafts: dependencies.sessionRegistry.flushSessions,
+    lock: lock.lock,
+  });
 
   // Queued before any other write, and not awaited, so that it does not delay the first screen.
   void dependencies.writeQueue.enqueue(async () => {
@@ -84,11 +92,8 @@ async function createJournal(device: JournalDependencies, database: Database): P
     categories: createCategoryService(dependencies),
     settings: createSettingsService(dependencies),
     lock,
-    lifecycle: createAppLifecycle({
-      ...device,
-      flushDrafts: dependencies.sessionRegistry.flushSessions,
-      lock: lock.lock,
-    }),
+    backup: createBackupService({ ...dependencies, lifecycle }),
+    lifecycle,
     changes: dependencies.changes,
     createId,
   };

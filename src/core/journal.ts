@@ -1,3 +1,4 @@
+import type { BackupService } from './backup/backup-types';
 import type { CategoryService } from './categories/category-types';
 import type { ChangeNotifier } from './change-notifier';
 import type { EditorService } from './editor/editor-types';
@@ -19,6 +20,7 @@ export interface Journal {
   readonly categories: CategoryService;
   readonly settings: SettingsService;
   readonly lock: LockService;
+  readonly backup: BackupService;
   readonly lifecycle: AppLifecycle;
   readonly changes: ChangeNotifier;
   /** Returns a random UUID. */

@@ -1,4 +1,10 @@
-import { createCipheriv, createDecipheriv, pbkdf2Sync, randomFillSync } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+  pbkdf2Sync,
+  randomFillSync,
+} from 'node:crypto';
 
 import type { DecryptionInput, NativeCrypto } from '@/core/platform/native-crypto';
 import type { RandomSource } from '@/core/platform/system';
@@ -22,6 +28,7 @@ export const nodeCrypto = {
   },
   decrypt: async (input) => new Uint8Array(decryptToBuffer(input)),
   decryptToBase64: async (input) => decryptToBuffer(input).toString('base64'),
+  computeSha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()),
 } satisfies NativeCrypto;
 
 export const nodeRandomSource: RandomSource = {

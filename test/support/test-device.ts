@@ -1,6 +1,7 @@
 import type { JournalDependencies } from '@/application/open-journal';
 import type { ClosableSqlConnection, SqlValue } from '@/infrastructure/database/sql-connection';
 
+import { FakeBackupStorage } from './fake-backup-storage';
 import { fakeImageRenderer } from './fake-image-renderer';
 import { FakePhotoLibrary } from './fake-photo-library';
 import { FaultInjector, type WriteStepKind } from './fault-injector';
@@ -21,6 +22,7 @@ export class TestDevice {
   readonly clock = new TestClock();
   readonly faults = new FaultInjector();
   readonly photoLibrary = new FakePhotoLibrary();
+  readonly backupStorage = new FakeBackupStorage();
   /** The file store's directory, by file name. */
   readonly files = new Map<string, Uint8Array>();
   filesDirectoryUri = 'file:///documents/journal/files';
@@ -84,6 +86,7 @@ export class TestDevice {
         getAvailableByteCount: () => (this.faults.isStorageFull ? 0 : this.availableByteCount),
       }),
       photoPicker: this.photoLibrary.picker,
+      backupFilePicker: this.backupStorage.picker,
       imageProcessor: this.photoLibrary.processor,
       imageRenderer: fakeImageRenderer,
       nativeCrypto: nodeCrypto,

@@ -30,4 +30,5 @@ export interface NativeCrypto extends AesGcm {
   /** Null when the native module is not linked, as in Expo Go. */
   readonly deriveKey: Pbkdf2 | null;
   decryptToBase64(input: DecryptionInput): Promise<string>;
+  computeSha256(bytes: Uint8Array): Promise<Uint8Array>;
 }

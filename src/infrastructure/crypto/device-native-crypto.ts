@@ -1,4 +1,11 @@
-import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } from 'expo-crypto';
+import {
+  AESEncryptionKey,
+  AESSealedData,
+  aesDecryptAsync,
+  aesEncryptAsync,
+  CryptoDigestAlgorithm,
+  digest,
+} from 'expo-crypto';
 import { TurboModuleRegistry } from 'react-native';
 
 import type { NativeCrypto, Pbkdf2 } from '@/core/platform/native-crypto';
@@ -23,7 +30,7 @@ const deriveKeyWithQuickCrypto: Pbkdf2 = (password, salt, iterationCount) => {
   });
 };
 
-/** PBKDF2 from react-native-quick-crypto, which Expo Go lacks, and AES-GCM from expo-crypto. */
+/** PBKDF2 from react-native-quick-crypto, which Expo Go lacks, and the rest from expo-crypto. */
 export function createDeviceNativeCrypto(): NativeCrypto {
   return {
     deriveKey: isQuickCryptoLinked() ? deriveKeyWithQuickCrypto : null,
@@ -50,6 +57,12 @@ export function createDeviceNativeCrypto(): NativeCrypto {
         additionalData: associatedData,
         output: 'base64',
       });
+    },
+
+    async computeSha256(bytes) {
+      // The cast excludes SharedArrayBuffer, which Hermes does not have, and avoids a copy.
+      const data = bytes as Uint8Array<ArrayBuffer>;
+      return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, data));
     },
   };
 }

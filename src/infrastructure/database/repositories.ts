@@ -1,3 +1,4 @@
+import type { BackupRepository } from '@/core/backup/backup-repository';
 import type { CategoryRepository } from '@/core/categories/category-repository';
 import type { EntryRepository } from '@/core/entries/entry-repository';
 import type { MaintenanceRepository } from '@/core/files/maintenance-repository';
@@ -6,6 +7,7 @@ import type { LockRepository } from '@/core/lock/lock-repository';
 import type { SearchRepository } from '@/core/search/search-repository';
 import type { SettingsRepository } from '@/core/settings/settings-types';
 
+import { createBackupRepository } from './backup-repository';
 import { createCategoryRepository } from './category-repository';
 import type { Database } from './database';
 import { createEntryListRepository } from './entry-list-repository';
@@ -25,6 +27,7 @@ export interface Repositories {
   readonly lockRepository: LockRepository;
   readonly settingsRepository: SettingsRepository;
   readonly maintenanceRepository: MaintenanceRepository;
+  readonly backupRepository: BackupRepository;
 }
 
 export function createRepositories(database: Database, createId: () => string): Repositories {
@@ -37,5 +40,6 @@ export function createRepositories(database: Database, createId: () => string): 
     lockRepository: createLockRepository(database),
     settingsRepository: createSettingsRepository(database),
     maintenanceRepository: createMaintenanceRepository(database),
+    backupRepository: createBackupRepository(database, createId),
   };
 }
