@@ -1,4 +1,5 @@
 import type { CanvasElement, CanvasPage, PaperBackground } from '@/core/canvas/canvas-types';
+import type { EntryMetadata } from '@/core/entries/entry-types';
 
 import {
   mapElementToColumns,
@@ -13,6 +14,9 @@ interface CanvasPageRow {
   readonly background: PaperBackground;
   readonly elementsRevision: string;
 }
+
+const COPIED_COLUMNS = `pageId, zIndex, id, type, x, y, width, height, rotation, text, fontSize,
+  color, photoId, strokeWidth, strokeStartIndexes, strokePoints`;
 
 // Pages are immutable, so one `elements` array always has the same content. Each array gets a
 // random revision, which is stored with its page; a page with an equal revision is not rewritten.
@@ -45,19 +49,48 @@ export async function readPages(connection: SqlConnection, entryId: string): Pro
   return pages;
 }
 
-/** Rewrites the elements of changed pages only. */
-export async function writePages(
+function hasCurrentRevision(page: CanvasPage, pageRows: readonly CanvasPageRow[]): boolean {
+  const revision = revisionByElements.get(page.elements);
+  return pageRows.some((row) => row.id === page.id && row.elementsRevision === revision);
+}
+
+function insertElements(
   connection: SqlConnection,
   entryId: string,
+  page: CanvasPage,
+): Promise<void> {
+  const elementRows = page.elements.map((element, zIndex) => ({
+    entryId,
+    pageId: page.id,
+    zIndex,
+    ...mapElementToColumns(element),
+  }));
+  return insertRows(connection, 'CanvasElement', elementRows);
+}
+
+function copySourceElements(
+  connection: SqlConnection,
+  { id: draftId, sourceEntryId }: EntryMetadata,
+  page: CanvasPage,
+): Promise<void> {
+  return connection.runStatement(
+    `INSERT INTO CanvasElement (entryId, ${COPIED_COLUMNS})
+     SELECT ?, ${COPIED_COLUMNS} FROM CanvasElement WHERE entryId = ? AND pageId = ?`,
+    [draftId, sourceEntryId, page.id],
+  );
+}
+
+/** Serializes changed pages only. A page that a draft shares with its source is copied in SQL. */
+export async function writePages(
+  connection: SqlConnection,
+  entry: EntryMetadata,
   pages: readonly CanvasPage[],
   createId: () => string,
 ): Promise<void> {
+  const { id: entryId, sourceEntryId } = entry;
   const storedRows = await selectPageRows(connection, entryId);
   if (storedRows.length === 0 && pages.length === 0) return;
-  const isStored = (page: CanvasPage): boolean =>
-    storedRows.some(
-      (row) => row.id === page.id && row.elementsRevision === getElementsRevision(page, createId),
-    );
+  const isStored = (page: CanvasPage): boolean => hasCurrentRevision(page, storedRows);
 
   // Deleting a removed or changed page cascades to its elements.
   await connection.runStatement(
@@ -77,13 +110,9 @@ export async function writePages(
     pageRows,
     'ON CONFLICT DO UPDATE SET pageIndex = excluded.pageIndex, background = excluded.background',
   );
+  const sourceRows = sourceEntryId ? await selectPageRows(connection, sourceEntryId) : [];
   for (const page of pages.filter((candidate) => !isStored(candidate))) {
-    const elementRows = page.elements.map((element, zIndex) => ({
-      entryId,
-      pageId: page.id,
-      zIndex,
-      ...mapElementToColumns(element),
-    }));
-    await insertRows(connection, 'CanvasElement', elementRows);
+    if (hasCurrentRevision(page, sourceRows)) await copySourceElements(connection, entry, page);
+    else await insertElements(connection, entryId, page);
   }
 }

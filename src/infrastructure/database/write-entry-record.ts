@@ -109,6 +109,6 @@ export async function writeEntryRecord(
   await writeSearchText(connection, record, content);
   await writeTagLinks(connection, record.id, content.tags, createId);
   await writePhotos(connection, record.id, content);
-  await writePages(connection, record.id, content.pages, createId);
+  await writePages(connection, record, content.pages, createId);
   await writeFileReferences(connection, record);
 }
