@@ -1,6 +1,9 @@
 import type { FileStore } from '../platform/file-store';
 import type { MaintenanceRepository } from './maintenance-repository';
 
+/** A screen's query waits for at most one batch, however many files the startup cleanup checks. */
+const BATCH_FILE_COUNT = 200;
+
 /**
  * The last step of every write. Call it inside the write queue. It never rejects, because the
  * write has already committed or failed, and the next startup repeats the cleanup.
@@ -17,9 +20,11 @@ export function createStorageCleaner(
   repository: MaintenanceRepository,
 ): StorageCleaner {
   async function deleteUnreferencedFiles(fileNames: readonly string[]): Promise<void> {
-    if (fileNames.length === 0) return;
-    const unreferencedNames = await repository.filterUnreferencedFileNames(fileNames);
-    await Promise.allSettled(unreferencedNames.map((fileName) => fileStore.deleteFile(fileName)));
+    for (let startIndex = 0; startIndex < fileNames.length; startIndex += BATCH_FILE_COUNT) {
+      const batch = fileNames.slice(startIndex, startIndex + BATCH_FILE_COUNT);
+      const unreferencedNames = await repository.filterUnreferencedFileNames(batch);
+      await Promise.allSettled(unreferencedNames.map((fileName) => fileStore.deleteFile(fileName)));
+    }
   }
 
   async function cleanUp(candidateFileNames: readonly string[]): Promise<void> {
