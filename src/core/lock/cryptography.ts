@@ -25,5 +25,12 @@ export interface Cryptography {
   /** Throws DamagedDataError when authentication fails, as does `decryptToBase64`. */
   decrypt(key: Uint8Array, sealedData: Uint8Array, associatedData: string): Promise<Uint8Array>;
   decryptToBase64(key: Uint8Array, sealedData: Uint8Array, associatedData: string): Promise<string>;
+  /** `decrypt`, then `encrypt`. Called for every payload in turn, so it always uses native AES. */
+  reencrypt(
+    oldKey: Uint8Array,
+    newKey: Uint8Array,
+    sealedData: Uint8Array,
+    associatedData: string,
+  ): Promise<Uint8Array>;
   getRandomBytes(byteCount: number): Uint8Array;
 }

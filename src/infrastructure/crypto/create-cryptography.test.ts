@@ -107,3 +107,36 @@ it('does not report a failure of the native module as damage', async () => {
 
   expect(Buffer.compare(plaintext, LARGE_PLAINTEXT)).toBe(0);
 });
+
+describe('re-encryption', () => {
+  const NEW_KEY = new Uint8Array(32).fill(9);
+  const PLAINTEXT = Uint8Array.of(1, 2, 3);
+
+  it('produces data that the new key decrypts', async () => {
+    const sealedData = await nativeCryptography.encrypt(KEY, PLAINTEXT, 'data');
+
+    const result = await nativeCryptography.reencrypt(KEY, NEW_KEY, sealedData, 'data');
+
+    expect(bytesToHex(await nativeCryptography.decrypt(NEW_KEY, result, 'data'))).toBe('010203');
+  });
+
+  it('does not report a native decryption failure as damage', async () => {
+    const decrypt = () => Promise.reject(new Error('Out of memory'));
+    const cryptography = createCryptography({ ...nodeCrypto, decrypt }, nodeRandomSource);
+    const sealedData = await cryptography.encrypt(KEY, PLAINTEXT, 'data');
+
+    const result = await cryptography.reencrypt(KEY, NEW_KEY, sealedData, 'data');
+
+    expect(bytesToHex(await cryptography.decrypt(NEW_KEY, result, 'data'))).toBe('010203');
+  });
+
+  it('does not report a native encryption failure as damage', async () => {
+    const encrypt = () => Promise.reject(new Error('Out of memory'));
+    const cryptography = createCryptography({ ...nodeCrypto, encrypt }, nodeRandomSource);
+    const sealedData = await nativeCryptography.encrypt(KEY, PLAINTEXT, 'data');
+
+    await expect(cryptography.reencrypt(KEY, NEW_KEY, sealedData, 'data')).rejects.toThrow(
+      'Out of memory',
+    );
+  });
+});

@@ -20,11 +20,15 @@ export function createCryptography(
   nativeCrypto: NativeCrypto,
   randomSource: RandomSource,
 ): Cryptography {
-  function decryptSealedData(input: DecryptionInput): Promise<Uint8Array> {
-    if (input.sealedData.length <= MAX_JAVASCRIPT_BYTE_COUNT) return nobleAesGcm.decrypt(input);
+  function decryptNatively(input: DecryptionInput): Promise<Uint8Array> {
     // A native error does not say whether the tag mismatched or memory ran out. Damaged data is
     // left out of re-encryption, so only the reference implementation may declare damage.
     return nativeCrypto.decrypt(input).catch(() => nobleAesGcm.decrypt(input));
+  }
+
+  function decryptSealedData(input: DecryptionInput): Promise<Uint8Array> {
+    const isLarge = input.sealedData.length > MAX_JAVASCRIPT_BYTE_COUNT;
+    return isLarge ? decryptNatively(input) : nobleAesGcm.decrypt(input);
   }
 
   return {
@@ -56,6 +60,18 @@ export function createCryptography(
       nativeCrypto
         .decryptToBase64({ key, sealedData, associatedData: utf8ToBytes(associatedData) })
         .catch(throwDamagedData),
+
+    async reencrypt(oldKey, newKey, sealedData, associatedText) {
+      const associatedData = utf8ToBytes(associatedText);
+      const input = { key: oldKey, sealedData, associatedData };
+      const plaintext = await decryptNatively(input).catch(throwDamagedData);
+      try {
+        const nonce = randomSource.getRandomBytes(NONCE_BYTE_COUNT);
+        return await nativeCrypto.encrypt({ key: newKey, nonce, plaintext, associatedData });
+      } finally {
+        plaintext.fill(0);
+      }
+    },
 
     getRandomBytes: (byteCount) => randomSource.getRandomBytes(byteCount),
   };
