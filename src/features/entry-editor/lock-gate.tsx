@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { navigateHome } from '@/features/entry-view/navigate-home';
 import { LockedPlaceholder } from '@/features/lock/locked-placeholder';
+import { useLockState } from '@/features/lock/use-lock-state';
 
 import { useEditor } from './editor-context';
 import { useSessionState } from './use-session-state';
@@ -9,6 +10,10 @@ import { useSessionState } from './use-session-state';
 /** Unmounts `children` while the entry is locked, which drops every decrypted value they hold. */
 export function LockGate({ children }: { readonly children: ReactNode }): ReactNode {
   const { session } = useEditor();
-  const isLocked = useSessionState(session, (state) => state.content === null);
+  const { isUnlocked } = useLockState();
+  const isLocked = useSessionState(
+    session,
+    ({ content, isEncrypted }) => content === null || (isEncrypted && !isUnlocked),
+  );
   return isLocked ? <LockedPlaceholder onCancel={navigateHome} /> : children;
 }

@@ -9,6 +9,8 @@ import { useJournal } from '@/shared/contexts/journal-context';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
 import { RADII, SPACING } from '@/shared/theme/tokens';
 
+const LABEL = 'Continue your unsaved changes';
+
 /** Leads to the entry's draft, whose changes Entry View does not show. Empty without a draft. */
 export function DraftHint({ entryId }: { readonly entryId: string }): ReactElement | null {
   const styles = useStyles();
@@ -20,10 +22,14 @@ export function DraftHint({ entryId }: { readonly entryId: string }): ReactEleme
 
   if (!hasDraft) return null;
   return (
-    <Pressable onPress={() => router.navigate(`/editor/${entryId}`)} style={styles.hint}>
+    <Pressable
+      aria-label={LABEL}
+      onPress={() => router.navigate(`/editor/${entryId}`)}
+      style={styles.hint}
+    >
       <Icon name="edit_note" color="onSecondaryContainer" />
       <Text variant="controlBold" color="onSecondaryContainer" style={styles.label}>
-        Continue your unsaved changes
+        {LABEL}{' '}
       </Text>
       <Icon name="chevron_right" color="onSecondaryContainer" />
     </Pressable>

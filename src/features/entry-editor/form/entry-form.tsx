@@ -56,6 +56,7 @@ export function EntryForm(): ReactElement {
         <TitleField
           title={values.title}
           error={errors.title}
+          isReadOnly={actions.isBusy}
           autoFocus={isNewEntry && isUntouched && startsOnForm}
           onChange={(title) => changeField('title', title)}
           onFocus={() => setAreTagSuggestionsVisible(false)}
@@ -71,6 +72,7 @@ export function EntryForm(): ReactElement {
           tags={values.tags}
           pendingText={values.pendingTagText}
           error={errors.tags?.toString()}
+          isReadOnly={actions.isBusy}
           areSuggestionsVisible={areTagSuggestionsVisible}
           onChange={changeTags}
           onFocus={() => setAreTagSuggestionsVisible(true)}
@@ -78,6 +80,7 @@ export function EntryForm(): ReactElement {
         <View style={styles.divider} />
         <BodyField
           body={values.body}
+          isReadOnly={actions.isBusy}
           onChange={(body) => changeField('body', body)}
           onFocus={() => setAreTagSuggestionsVisible(false)}
         />

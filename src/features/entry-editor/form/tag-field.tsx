@@ -11,6 +11,7 @@ import { TagSuggestions } from './tag-suggestions';
 
 interface TagFieldProps extends TagInput {
   readonly error?: string;
+  readonly isReadOnly: boolean;
   readonly areSuggestionsVisible: boolean;
   readonly onChange: (tagInput: TagInput) => void;
   readonly onFocus: () => void;
@@ -20,6 +21,7 @@ export function TagField({
   tags,
   pendingText,
   error,
+  isReadOnly,
   areSuggestionsVisible,
   onChange,
   onFocus,
@@ -54,6 +56,7 @@ export function TagField({
           placeholder="Add a tag"
           variant="control"
           value={pendingText}
+          readOnly={isReadOnly}
           autoCapitalize="none"
           submitBehavior="submit"
           blurOnSubmit={false}

@@ -11,6 +11,7 @@ interface TitleFieldProps {
   readonly title: string;
   readonly error?: string;
   readonly autoFocus: boolean;
+  readonly isReadOnly: boolean;
   readonly onChange: (title: string) => void;
   readonly onFocus: () => void;
 }
@@ -19,6 +20,7 @@ export function TitleField({
   title,
   error,
   autoFocus,
+  isReadOnly,
   onChange,
   onFocus,
 }: TitleFieldProps): ReactElement {
@@ -30,6 +32,7 @@ export function TitleField({
         variant="entryTitle"
         value={title}
         autoFocus={autoFocus}
+        readOnly={isReadOnly}
         // A long title wraps, but it holds no line breaks.
         multiline
         scrollEnabled={false}

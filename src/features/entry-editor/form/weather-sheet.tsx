@@ -35,6 +35,7 @@ export function WeatherSheet({
             <Pressable
               key={option}
               role="radio"
+              aria-label={WEATHER_LABELS[option]}
               aria-checked={isSelected}
               onPress={() => onSelect(option)}
               style={[styles.option, isSelected && styles.selectedOption]}

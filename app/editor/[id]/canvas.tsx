@@ -1,0 +1,1 @@
+export { EditorCanvasScreen as default } from '@/features/entry-editor/editor-canvas-screen';

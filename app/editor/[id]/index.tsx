@@ -1,0 +1,1 @@
+export { EntryEditorScreen as default } from '@/features/entry-editor/entry-editor-screen';

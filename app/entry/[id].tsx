@@ -1,0 +1,1 @@
+export { EntryViewScreen as default } from '@/features/entry-view/entry-view-screen';
