@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { getUserMessage } from '@/core/errors';
 import { PlatformContext } from '@/shared/contexts/platform-context';
@@ -21,17 +20,15 @@ interface AppProvidersProps {
   readonly children: ReactNode;
 }
 
-/** Opens the journal, then mounts `children` (the router) inside every provider of the app. */
+/** Opens the journal, then mounts `children` (the router) inside the app-wide providers. */
 export function AppProviders({ dependencies, children }: AppProvidersProps): ReactElement {
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <PlatformContext value={dependencies}>
-            <StartupGate dependencies={dependencies}>{children}</StartupGate>
-          </PlatformContext>
-        </KeyboardProvider>
-      </SafeAreaProvider>
+      <KeyboardProvider>
+        <PlatformContext value={dependencies}>
+          <StartupGate dependencies={dependencies}>{children}</StartupGate>
+        </PlatformContext>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }
@@ -47,7 +44,7 @@ function StartupGate({ dependencies, children }: AppProvidersProps): ReactNode {
       <ThemeProvider>
         <AppChrome />
         <RootErrorScreen
-          title="Your journal couldn’t be opened"
+          title="Inkfold couldn’t start"
           message={getUserMessage(result.error, 'Nothing has been changed or deleted.')}
           isRetrying={isRetrying}
           onRetry={retry}

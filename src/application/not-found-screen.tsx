@@ -14,7 +14,7 @@ export function NotFoundScreen(): ReactElement {
         <EmptyState
           icon="search_off"
           title="Page not found"
-          message="This link doesn’t lead anywhere in your journal."
+          message="This link doesn’t lead anywhere."
           action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
         />
       </ScreenScrollView>
@@ -22,4 +22,4 @@ export function NotFoundScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ content: { justifyContent: 'center' } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from '@/shared/components/button';
 import { AccentCard } from '@/shared/components/card';
@@ -19,33 +20,35 @@ interface RootErrorScreenProps {
 export function RootErrorScreen(props: RootErrorScreenProps): ReactElement {
   const { title, message, isRetrying = false, onRetry } = props;
   return (
-    <Screen>
-      <ScreenScrollView contentContainerStyle={styles.content}>
-        <Overline>Inkfold</Overline>
-        <AccentCard stripColor="secondary" style={styles.card}>
-          <IconBadge icon="error" tone="danger" size={48} />
-          <Text variant="headline" role="heading">
-            {title}
-          </Text>
-          <Text color="textSecondary" role="alert">
-            {message}
-          </Text>
-          <Button
-            label="Retry"
-            icon="refresh"
-            variant="primary"
-            isBusy={isRetrying}
-            onPress={onRetry}
-            style={styles.retryButton}
-          />
-        </AccentCard>
-      </ScreenScrollView>
-    </Screen>
+    <SafeAreaProvider>
+      <Screen>
+        <ScreenScrollView contentContainerStyle={styles.content}>
+          <Overline>Inkfold</Overline>
+          <AccentCard stripColor="secondary" style={styles.card}>
+            <IconBadge icon="error" tone="danger" size={48} />
+            <Text variant="headline" role="heading">
+              {title}
+            </Text>
+            <Text color="textSecondary" role="alert">
+              {message}
+            </Text>
+            <Button
+              label="Retry"
+              icon="refresh"
+              variant="primary"
+              isBusy={isRetrying}
+              onPress={onRetry}
+              style={styles.retryButton}
+            />
+          </AccentCard>
+        </ScreenScrollView>
+      </Screen>
+    </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
+  content: { justifyContent: 'center' },
   card: { gap: SPACING.md },
   retryButton: { marginTop: SPACING.sm },
 });

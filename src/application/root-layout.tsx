@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LockHost } from '@/features/lock/lock-host';
 import { FeedbackHost } from '@/shared/feedback/feedback-host';
@@ -17,11 +18,13 @@ export function RootLayout(): ReactElement {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <PortalHost>
-        <Stack screenOptions={{ headerShown: false }} />
-        <FeedbackHost />
-        <LockHost />
-      </PortalHost>
+      <SafeAreaProvider>
+        <PortalHost>
+          <Stack screenOptions={{ headerShown: false }} />
+          <FeedbackHost />
+          <LockHost />
+        </PortalHost>
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }
