@@ -29,8 +29,31 @@ test('search in an empty journal', async ({ page, preview, captureScreenshot }) 
   await expect(page.getByText('Find any day')).toBeVisible();
   await captureScreenshot('search-empty');
 
+  await page.getByRole('searchbox', { name: 'Search' }).fill('marmot');
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await captureScreenshot('search-no-title-match');
+
   await preview.updateOptions({ database: 'failing' });
   await page.getByRole('searchbox', { name: 'Search' }).fill('tri');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreenshot('search-error');
+});
+
+test('search results with long names', async ({ page, preview, captureScreenshot }) => {
+  const title =
+    'The long way round the lake, past the boathouse and the old sawmill, to the bench where we saw the kingfisher';
+  await preview.open('/');
+  await page.getByRole('button', { name: 'New entry' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page
+    .getByRole('textbox', { name: 'Tags' })
+    .fill('a walk that took the whole day, weather that kept changing, lakeside');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await expect(page.getByText('Most used tags')).toBeVisible();
+  await captureScreenshot('search-long-tags');
+
+  await page.getByRole('searchbox', { name: 'Search' }).fill('lake');
+  await expect(page.getByTestId('highlight').first()).toBeVisible();
+  await captureScreenshot('search-long-title');
 });

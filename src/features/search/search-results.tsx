@@ -27,6 +27,7 @@ export function SearchResults({ query }: { readonly query: SearchQuery }): React
     <PagedEntryList
       list={list}
       hasBottomInset={false}
+      scrollResetKey={`${shownQuery.scope}:${shownQuery.text}`}
       renderCard={(result) => <SearchResultCard result={result} foldedTerms={foldedTerms} />}
       emptyState={
         foldedTerms.length === 0 ? (

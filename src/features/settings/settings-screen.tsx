@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { BackupSettingsRow } from '@/features/backup/backup-settings-row';
 import { LockSettingsRow } from '@/features/lock/lock-settings-row';
 import { ListGroup } from '@/shared/components/list-group';
 import { ListRow } from '@/shared/components/list-row';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
           <AppearanceRow />
         </ListGroup>
         <ListGroup title="Storage">
+          <BackupSettingsRow />
           <StorageUsageRow />
         </ListGroup>
         <ListGroup title="About">
