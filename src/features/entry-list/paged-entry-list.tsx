@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +25,8 @@ interface PagedEntryListProps<Summary extends EntrySummary> {
   readonly hasMonthHeaders?: boolean;
   /** Pass false inside a tab, where the tab bar covers the inset. */
   readonly hasBottomInset?: boolean;
+  /** The list scrolls to its top whenever this value changes. */
+  readonly scrollResetKey?: string;
 }
 
 function renderEntryCard(summary: EntrySummary): ReactElement {
@@ -45,10 +47,15 @@ export function PagedEntryList<Summary extends EntrySummary>({
   renderCard = renderEntryCard,
   hasMonthHeaders = false,
   hasBottomInset = true,
+  scrollResetKey,
 }: PagedEntryListProps<Summary>): ReactElement {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<ListRow<Summary>>>(null);
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   // After a failed refresh the old rows are hidden: one of them may have been protected since.
   const hasRefreshError = list.error !== null && !list.isNextPageError;
@@ -79,6 +86,7 @@ export function PagedEntryList<Summary extends EntrySummary>({
   return (
     <FlashList
       ref={listRef}
+      testID="entry-list"
       data={rows}
       keyExtractor={(row) => row.key}
       renderItem={renderRow}

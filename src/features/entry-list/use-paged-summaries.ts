@@ -1,4 +1,5 @@
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
@@ -65,7 +66,7 @@ export function usePagedSummaries<Summary extends EntrySummary>({
   keepsPreviousResults = false,
 }: PagedSummariesOptions<Summary>): PagedSummaries<Summary> {
   const [visiblePageIndex, setVisiblePageIndex] = useState(0);
-  const [requestedPageCount, setRequestedPageCount] = useState(1);
+  const [requestedPageKey, setRequestedPageKey] = useState<string | null>(null);
 
   const query = useInfiniteQuery({
     queryKey,
@@ -89,7 +90,8 @@ export function usePagedSummaries<Summary extends EntrySummary>({
   const pages = data?.pages ?? [];
   const adjacentPages = pages.slice(Math.max(0, visiblePageIndex - 1), visiblePageIndex + 2);
   const isNearUnloadedPage = adjacentPages.some(isUnloadedPage);
-  const needsNextPage = hasNextPage && requestedPageCount === pages.length + 1;
+  const nextPageKey = hashKey([queryKey, pages.length]);
+  const needsNextPage = hasNextPage && requestedPageKey === nextPageKey;
   // Waiting for the running fetch matters: a new one would cancel a refresh and keep stale rows.
   const canFetch = !isFetching && error === null;
 
@@ -105,7 +107,7 @@ export function usePagedSummaries<Summary extends EntrySummary>({
     error,
     isNextPageError: query.isFetchNextPageError,
     hasNextPage,
-    requestNextPage: () => setRequestedPageCount(pages.length + 1),
+    requestNextPage: () => setRequestedPageKey(hasNextPage ? nextPageKey : null),
     retry: () => void (query.isFetchNextPageError ? fetchNextPage() : refetch()),
     setVisiblePageIndex,
   };

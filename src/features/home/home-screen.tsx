@@ -2,6 +2,7 @@ import { router, useScrollToTop } from 'expo-router';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { BackupReminder } from '@/features/backup/backup-reminder';
 import { useDraftCount } from '@/features/drafts/draft-queries';
 import { EntryCard } from '@/features/entry-list/entry-card';
 import { Button } from '@/shared/components/button';
@@ -67,6 +68,7 @@ function HomeContent(): ReactElement {
       {onThisDayEntry && (
         <OnThisDayCard today={today} latestEntry={onThisDayEntry} entryCount={onThisDayCount} />
       )}
+      <BackupReminder />
       <View>
         <SectionHeader
           title="Recent"

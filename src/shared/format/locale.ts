@@ -13,12 +13,20 @@ interface LocaleSettings {
 
 let cachedSettings: LocaleSettings | undefined;
 
+/** The locale's usual first weekday, if the engine has that data; otherwise Monday. */
+function getDefaultFirstWeekday(languageTag: string): WeekdayIndex {
+  if (typeof Intl.Locale?.prototype.getWeekInfo !== 'function') return MONDAY_INDEX;
+  // Intl numbers Sunday as 7.
+  return new Intl.Locale(languageTag).getWeekInfo().firstDay % 7;
+}
+
 function readLocaleSettings(): LocaleSettings {
   const { firstWeekday, uses24hourClock } = getCalendars()[0];
+  const { languageTag } = getLocales()[0];
   return {
-    languageTag: getLocales()[0].languageTag,
+    languageTag,
     // expo-localization numbers Sunday as 1.
-    firstWeekday: firstWeekday ? firstWeekday - 1 : MONDAY_INDEX,
+    firstWeekday: firstWeekday ? firstWeekday - 1 : getDefaultFirstWeekday(languageTag),
     uses12HourClock: typeof uses24hourClock === 'boolean' ? !uses24hourClock : undefined,
   };
 }

@@ -51,7 +51,7 @@ const SAND_COLORS: Colors = {
   secondary: '#C58B2B',
   secondaryContainer: '#F2E2B9',
   onSecondaryContainer: '#6F4E14',
-  dangerContainer: '#F6E1DB',
+  dangerContainer: '#F7E4DE',
   inverseSurface: '#2E261F',
   onInverseSurface: '#FBF7F0',
   inverseAccent: '#EDBF9F',
