@@ -1,4 +1,6 @@
 import type { AppDependencies } from '@/application/app-dependencies';
+import { openJournal } from '@/application/open-journal';
+import { skiaImageRenderer } from '@/features/canvas/rendering/skia-image-renderer';
 import { openExpoSqliteConnection } from '@/infrastructure/database/expo-sqlite-connection';
 import { systemClock } from '@/infrastructure/platform/system-clock';
 
@@ -42,6 +44,8 @@ export async function createPreviewDependencies(): Promise<AppDependencies> {
   const databaseName = `${journalName}.db`;
   const standIns = await createStandIns(databaseName);
   if (journalName !== 'empty') await installSampleJournal(standIns, journalName, databaseName);
+  previewControls.openJournal = () =>
+    openJournal({ ...standIns, imageRenderer: skiaImageRenderer });
 
   return {
     ...standIns,
