@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/shared/theme/themed-styles';
 import { SPACING } from '@/shared/theme/tokens';
 
 import { useAppStatus } from './use-app-status';
-import { useHasProtectedScreen } from './use-protected-screen';
+import { useHasProtectedScreen, useProtectedScreen } from './use-protected-screen';
 
 /** Hides protected content from the app switcher and from the first frames after a return. */
 export function PrivacyOverlay(): ReactNode {
@@ -18,6 +18,10 @@ export function PrivacyOverlay(): ReactNode {
   const [isVisible, setIsVisible] = useState(false);
 
   if (!isVisible && !isAppActive && hasProtectedScreen) setIsVisible(true);
+
+  // Android stops drawing in the background, so its app switcher may hold a frame from before the
+  // lock. Capture therefore stays blocked after the protected screens have unmounted.
+  useProtectedScreen(isVisible);
 
   // The journal can lock on the return itself (after a long visit to Android's photo picker).
   // Waiting one frame lets the screens unmount their content before it is uncovered.

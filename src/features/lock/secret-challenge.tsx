@@ -6,6 +6,7 @@ import { ForgottenSecretForm } from './forgotten-secret-form';
 import { SecretPrompt } from './secret-prompt';
 import type { UnlockRequest } from './unlock-request-store';
 import { useAppStatus } from './use-app-status';
+import { useProtectedScreen } from './use-protected-screen';
 
 interface SecretChallengeProps {
   readonly secretKind: SecretKind;
@@ -20,6 +21,7 @@ export function SecretChallenge(props: SecretChallengeProps): ReactNode {
   const { secretKind, purpose, onAccepted, onLockReset } = props;
   const [isForgotten, setIsForgotten] = useState(false);
   const appStatus = useAppStatus();
+  useProtectedScreen(true);
 
   // Unmounting discards whatever was typed or drawn.
   if (appStatus === 'background') return null;

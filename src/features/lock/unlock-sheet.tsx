@@ -4,7 +4,6 @@ import { Sheet } from '@/shared/overlay/sheet';
 
 import { SecretChallenge } from './secret-challenge';
 import { settleUnlockRequest, useUnlockRequestStore } from './unlock-request-store';
-import { useProtectedScreen } from './use-protected-screen';
 
 function cancelRequest(): void {
   settleUnlockRequest(false);
@@ -13,7 +12,6 @@ function cancelRequest(): void {
 export function UnlockSheet(): ReactElement {
   const request = useUnlockRequestStore((state) => state.request);
   const isOpen = useUnlockRequestStore((state) => state.resultListeners.length > 0);
-  useProtectedScreen(isOpen);
   useEffect(() => cancelRequest, []);
 
   return (
