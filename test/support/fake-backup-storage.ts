@@ -21,6 +21,7 @@ export class FakeBackupStorage {
   whilePickerIsOpen: () => void | Promise<void> = () => undefined;
   /** Awaited before each write, which it can delay, fail or corrupt. */
   beforeWrite: (bytes: Uint8Array) => void | Promise<void> = () => undefined;
+  beforeRead: (offset: number) => void = () => undefined;
 
   readonly directory: PickedDirectory = {
     createFile: async (fileName) => this.createFileWriter(fileName),
@@ -51,6 +52,7 @@ export class FakeBackupStorage {
         this.openReaderCount += 1;
         return {
           readChunk: async (maxByteCount) => {
+            this.beforeRead(offset);
             const chunk = new Uint8Array(bytes.subarray(offset, offset + maxByteCount));
             offset += chunk.length;
             return chunk;
