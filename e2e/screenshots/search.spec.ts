@@ -53,7 +53,7 @@ test('search results with long names', async ({ page, preview, captureScreenshot
   await expect(page.getByText('Most used tags')).toBeVisible();
   await captureScreenshot('search-long-tags');
 
-  await page.getByRole('searchbox', { name: 'Search' }).fill('lake');
+  await page.getByRole('searchbox', { name: 'Search' }).fill('lake fisher');
   await expect(page.getByTestId('highlight').first()).toBeVisible();
   await captureScreenshot('search-long-title');
 });

@@ -49,7 +49,7 @@ export function AppearanceRow(): ReactElement {
             <ListRow
               icon="smartphone"
               title={APPEARANCE_LABELS.system}
-              subtitle="Switches between Green and Dark"
+              subtitle="Follows light and dark mode"
               isSelected={appearance === 'system'}
               onPress={() => updateSettings({ appearance: 'system' })}
             />
