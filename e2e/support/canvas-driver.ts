@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { PreviewDriver } from './preview-driver';
 import { getPoint, type Point } from './touch-driver';
 
 const PAGE_WIDTH = 1000;
@@ -38,6 +39,18 @@ export class CanvasDriver {
   async open(): Promise<void> {
     await this.pressButton(/^Open canvas/);
     await this.pageArea.click({ trial: true });
+  }
+
+  /** Saves an untitled entry, restarts the app and opens the entry from Home. */
+  async saveAndReopenEntry(preview: PreviewDriver): Promise<void> {
+    await this.pressButton('Done');
+    await this.pressButton('Save');
+    await this.page.getByText('Entry saved').waitFor();
+    await preview.restart();
+    await this.page
+      .getByRole('button')
+      .filter({ hasText: /Canvas|Hello/ })
+      .click();
   }
 
   getScreenPoint(x: number, y: number): Promise<Point> {

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 
 import type { EditorSession } from '@/core/editor/editor-types';
 import type { Photo } from '@/core/entries/entry-types';
-import { Screen } from '@/shared/components/screen';
 import { useJournal } from '@/shared/contexts/journal-context';
 import { SPACING } from '@/shared/theme/tokens';
 
@@ -18,6 +17,7 @@ import { useCanvasFonts, type CanvasFonts } from './rendering/canvas-fonts';
 import { measureText } from './rendering/text-layout';
 import { Stage } from './stage/stage';
 import { TextEditLayer } from './stage/text-edit-layer';
+import { StageScreen } from './stage-screen';
 import { EditorStoreContext } from './state/editor-context';
 import { createEditorStore } from './state/editor-store';
 import { PageStrip } from './strip/page-strip';
@@ -81,11 +81,7 @@ function EditorContent(props: CanvasEditorProps & { readonly fonts: CanvasFonts 
 /** Edits the session's pages. Undo history and decoded photos last only while it is mounted. */
 export function CanvasEditor(props: CanvasEditorProps): ReactElement {
   const fonts = useCanvasFonts();
-  return (
-    <Screen background="surfaceMuted" hasBottomInset>
-      {fonts !== null && <EditorContent {...props} fonts={fonts} />}
-    </Screen>
-  );
+  return <StageScreen>{fonts !== null && <EditorContent {...props} fonts={fonts} />}</StageScreen>;
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ export function formatPageLabel(page: CanvasPage, pageIndex: number): string {
 
 function formatElementName(element: CanvasElement): string {
   if (element.type === 'text') return `Text: ${element.text}`;
-  return element.type === 'image' ? 'Photo' : 'Drawing';
+  return element.type === 'image' ? 'Photo on the page' : 'Drawing';
 }
 
 export function formatElementLabel(element: CanvasElement): string {

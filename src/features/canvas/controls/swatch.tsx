@@ -8,11 +8,12 @@ import { RADII } from '@/shared/theme/tokens';
 interface SwatchProps {
   readonly label: string;
   readonly color: string;
+  readonly width?: number;
   readonly isSelected: boolean;
   readonly onPress: () => void;
 }
 
-export function Swatch({ label, color, isSelected, onPress }: SwatchProps): ReactElement {
+export function Swatch({ label, color, width, isSelected, onPress }: SwatchProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
@@ -20,7 +21,7 @@ export function Swatch({ label, color, isSelected, onPress }: SwatchProps): Reac
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { width }]}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.fill, { backgroundColor: color }]} />

@@ -6,7 +6,8 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { PAGE_HEIGHT, PAGE_WIDTH } from '@/core/canvas/canvas-types';
 import type { PageProjection } from '@/core/canvas/viewport';
 
-const PAGE_CORNER_RADIUS = 12;
+/** In page units. */
+export const PAGE_CORNER_RADIUS = 12;
 const PAGE_CLIP = {
   rect: { x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_HEIGHT },
   rx: PAGE_CORNER_RADIUS,

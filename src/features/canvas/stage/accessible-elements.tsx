@@ -74,7 +74,7 @@ const AccessibleElement = memo(function AccessibleElement(
       aria-selected={isSelected}
       onAccessibilityTap={() => selectElement(store, element.id)}
       {...getAccessibilityActionProps(createElementActions(store, element))}
-      style={[styles.target, boxStyle]}
+      style={[styles.element, boxStyle]}
     />
   );
 });
@@ -102,7 +102,7 @@ export function AccessibleElements({ stageSize }: { readonly stageSize: Size }):
         role="img"
         aria-label="Canvas page"
         {...getAccessibilityActionProps(panActions)}
-        style={[styles.target, pageStyle]}
+        style={[styles.page, pageStyle]}
       />
       {elements.map((element) => (
         <AccessibleElement
@@ -116,4 +116,8 @@ export function AccessibleElements({ stageSize }: { readonly stageSize: Size }):
   );
 }
 
-const styles = StyleSheet.create({ target: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  page: { position: 'absolute' },
+  // The eraser can unmount an element's view, which must not be the target of the ongoing touch.
+  element: { position: 'absolute', pointerEvents: 'none' },
+});

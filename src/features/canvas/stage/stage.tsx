@@ -11,6 +11,7 @@ import { useEditorState } from '../state/editor-context';
 import { AccessibleElements } from './accessible-elements';
 import { AngleBadge } from './angle-badge';
 import { PageScene } from './page-scene';
+import { PageShadow } from './page-shadow';
 import { SelectionFrame } from './selection-frame';
 import { useStageValues } from './stage-values';
 import { useStageGesture } from './use-stage-gesture';
@@ -37,6 +38,7 @@ export function Stage({ size, photos, fonts, scrollOffset }: StageProps): ReactE
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.stage}>
         <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
+          <PageShadow projection={values.projection} />
           <PageScene values={values} photos={photos} fonts={fonts} />
           <AccessibleElements stageSize={size} />
           <SelectionFrame values={values} stageSize={size} />

@@ -66,7 +66,11 @@ export function TextEditLayer({
           onPress={() => finishTextEdit(store)}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View onLayout={handleInputLayout} style={[styles.frame, frameStyle, scrollStyle]}>
+        <Animated.View
+          testID="text-edit-frame"
+          onLayout={handleInputLayout}
+          style={[styles.frame, frameStyle, scrollStyle]}
+        >
           <TextInput
             ref={inputRef}
             aria-label="Text box"

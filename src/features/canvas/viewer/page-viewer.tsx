@@ -5,7 +5,6 @@ import { PAGE_WIDTH, type CanvasPage } from '@/core/canvas/canvas-types';
 import { FITTED_VIEWPORT, getPageProjection } from '@/core/canvas/viewport';
 import type { Photo } from '@/core/entries/entry-types';
 import { IconButton } from '@/shared/components/icon-button';
-import { Screen } from '@/shared/components/screen';
 import { usePlatform } from '@/shared/contexts/platform-context';
 import { Portal } from '@/shared/overlay/portal';
 import { useBackHandler } from '@/shared/overlay/use-back-handler';
@@ -14,6 +13,7 @@ import { SPACING } from '@/shared/theme/tokens';
 import { createPanActions, getAccessibilityActionProps } from '../accessibility-actions';
 import { formatPageDescription } from '../canvas-labels';
 import { PageThumbnail } from '../page-thumbnail';
+import { StageScreen } from '../stage-screen';
 import { useLayoutSize } from '../use-layout-size';
 import { ZoomButton } from '../zoom-button';
 import { PageStepper } from './page-stepper';
@@ -70,13 +70,7 @@ export function PageViewer(props: PageViewerProps): ReactElement {
 
   return (
     <Portal>
-      <Screen
-        role="dialog"
-        aria-modal
-        aria-label="Canvas pages"
-        background="surfaceMuted"
-        hasBottomInset
-      >
+      <StageScreen role="dialog" aria-modal aria-label="Canvas pages">
         <View style={styles.header}>
           <IconButton icon="close" label="Close" onPress={onClose} />
           <PageStepper
@@ -96,7 +90,7 @@ export function PageViewer(props: PageViewerProps): ReactElement {
             {pages.map(renderPage)}
           </Pager>
         </View>
-      </Screen>
+      </StageScreen>
     </Portal>
   );
 }
