@@ -1,12 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/shared/components/empty-state';
 import { Screen } from '@/shared/components/screen';
+import { Skeleton } from '@/shared/components/skeleton';
 import { StackHeader } from '@/shared/components/stack-header';
+import { Overline, Text } from '@/shared/components/text';
+import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
 
 import { useAppStatus } from './use-app-status';
 import { useUnlock } from './use-unlock';
+
+const TEXT_LINE_WIDTHS = ['100%', '92%', '97%', '58%'] as const;
 
 interface LockedPlaceholderProps {
   /** Called when the user leaves without unlocking. */
@@ -32,9 +37,25 @@ export function LockedPlaceholder({ onCancel }: LockedPlaceholderProps): ReactEl
   }, [isFocused, isAppActive, requestUnlock]);
 
   return (
-    <Screen hasBottomInset>
-      <StackHeader onBack={onCancel} hasBorder={false} />
-      <EmptyState icon="lock" title="Protected entry" message="Unlock your journal to open it." />
+    <Screen background="surface" hasBottomInset>
+      <StackHeader onBack={onCancel} />
+      <View style={styles.content}>
+        <Overline>Locked</Overline>
+        <Text role="heading" variant="entryTitle">
+          Protected entry
+        </Text>
+        <Text color="textSecondary">Unlock your journal to open it.</Text>
+        <View style={styles.textLines}>
+          {TEXT_LINE_WIDTHS.map((width) => (
+            <Skeleton key={width} width={width} height={14} />
+          ))}
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xs, padding: SCREEN_PADDING },
+  textLines: { gap: SPACING.md, marginTop: SPACING.lg },
+});

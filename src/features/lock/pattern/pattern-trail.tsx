@@ -18,19 +18,24 @@ interface PatternTrailProps {
   readonly isRejected: boolean;
 }
 
+// At module level, because React Compiler would move an inner callback out of an inline worklet.
+function createPathData(pattern: Pattern, fingerPoint: GridPoint | null, cellSize: number): string {
+  'worklet';
+  if (pattern.length === 0) return 'M0,0';
+  const points = pattern.map((dotIndex) => getDotCenter(dotIndex));
+  if (fingerPoint !== null) points.push(fingerPoint);
+  return `M${points.map(({ x, y }) => `${x * cellSize},${y * cellSize}`).join('L')}`;
+}
+
 /** The line through the selected dots and on to the finger. */
 export function PatternTrail(props: PatternTrailProps): ReactElement {
   const { cellSize, visiblePattern, fingerPoint, isRejected } = props;
   const { colors } = useTheme();
   const gridSize = cellSize * PATTERN_GRID_SIZE;
 
-  const pathProps = useAnimatedProps(() => {
-    const points = visiblePattern.get().map((dotIndex) => getDotCenter(dotIndex));
-    if (points.length === 0) return { d: 'M0,0' };
-    const finger = fingerPoint.get();
-    if (finger !== null) points.push(finger);
-    return { d: `M${points.map(({ x, y }) => `${x * cellSize},${y * cellSize}`).join('L')}` };
-  });
+  const pathProps = useAnimatedProps(() => ({
+    d: createPathData(visiblePattern.get(), fingerPoint.get(), cellSize),
+  }));
 
   return (
     <Svg width={gridSize} height={gridSize}>

@@ -54,9 +54,7 @@ export function NewSecretForm({ submitLabel, onSubmit }: NewSecretFormProps): Re
       )}
       <View style={styles.notes}>
         <LockNote icon="shield">A password is stronger than a pattern.</LockNote>
-        <LockNote icon="visibility">
-          The date and category of a protected entry stay visible. Everything else is encrypted.
-        </LockNote>
+        <LockNote icon="visibility">An entry’s date and category stay visible.</LockNote>
       </View>
     </View>
   );
