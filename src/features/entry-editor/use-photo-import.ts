@@ -55,12 +55,11 @@ export function usePhotoImport(session: EditorSession): PhotoImport {
   }
 
   async function addPhotos(): Promise<readonly Photo[]> {
-    try {
-      return (await runTask(pickAndImportPhotos)) ?? [];
-    } catch (error) {
+    const addedPhotos = await runTask(pickAndImportPhotos).catch((error: unknown) => {
       void showError('Couldn’t add photos', error);
-      return [];
-    }
+      return null;
+    });
+    return addedPhotos ?? [];
   }
 
   function openSettings(): void {

@@ -25,7 +25,7 @@ export function CanvasCard({ pages, photos, onPress }: CanvasCardProps): ReactEl
   const coverPage = pages.find((page) => page.elements.length > 0) ?? pages[0];
   const description = coverPage
     ? formatCount(pages.length, 'page', 'pages')
-    : 'Sketch, write by hand, arrange photos';
+    : 'Draw and arrange photos';
 
   return (
     <Pressable

@@ -32,8 +32,8 @@ export function PhotoSheet({
   const styles = useStyles();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={formatPhotoLabel(index, photoCount)}>
-      <View style={styles.preview}>
-        <PhotoImage photo={photo} contentFit="contain" />
+      <View style={[styles.preview, { aspectRatio: photo.width / photo.height }]}>
+        <PhotoImage photo={photo} />
       </View>
       {photoCount > 1 && (
         <View style={styles.moveButtons}>
@@ -62,7 +62,9 @@ export function PhotoSheet({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   preview: {
-    aspectRatio: 3 / 2,
+    height: 220,
+    maxWidth: '100%',
+    alignSelf: 'center',
     borderRadius: RADII.card,
     overflow: 'hidden',
     backgroundColor: colors.surfaceMuted,

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/shared/theme/tokens';
 
+import { useEditor } from '../editor-context';
+import { useSessionState } from '../use-session-state';
 import { BareInput } from './bare-input';
 
 interface BodyFieldProps {
@@ -14,6 +16,11 @@ interface BodyFieldProps {
 
 /** Grows with its text. The form scrolls, and keeps the caret above the keyboard. */
 export function BodyField({ body, isReadOnly, onChange, onFocus }: BodyFieldProps): ReactElement {
+  const { session } = useEditor();
+  const hasAttachments = useSessionState(
+    session,
+    ({ content }) => content !== null && content.photos.length + content.pages.length > 0,
+  );
   return (
     <BareInput
       label="Body"
@@ -25,11 +32,13 @@ export function BodyField({ body, isReadOnly, onChange, onFocus }: BodyFieldProp
       scrollEnabled={false}
       onChangeText={onChange}
       onFocus={onFocus}
-      style={styles.input}
+      style={[styles.input, !hasAttachments && styles.fill]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 140, marginVertical: SPACING.md, textAlignVertical: 'top' },
+  input: { minHeight: 112, marginVertical: SPACING.md, textAlignVertical: 'top' },
+  // A tap anywhere on the empty sheet starts writing.
+  fill: { flexGrow: 1 },
 });

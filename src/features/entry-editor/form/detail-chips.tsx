@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { EntryFields } from '@/core/entries/entry-types';
 import { CategoryPickerSheet } from '@/features/categories/category-picker-sheet';
@@ -10,8 +9,8 @@ import { formatRelativeDate } from '@/shared/format/dates';
 import { useToday } from '@/shared/hooks/use-today';
 import { useCategories } from '@/shared/queries/category-queries';
 import { useTheme } from '@/shared/theme/theme-provider';
-import { SPACING } from '@/shared/theme/tokens';
 
+import { ChipRow } from './chip-row';
 import type { ChangeField } from './use-entry-form';
 import { WeatherSheet } from './weather-sheet';
 
@@ -45,30 +44,32 @@ export function DetailChips({
   };
 
   return (
-    <View style={styles.row}>
-      <Chip
-        variant="outlined"
-        icon="calendar_today"
-        label={dateLabel}
-        accessibleName={`Date: ${dateLabel}`}
-        onPress={() => setOpenSheetName('entryDate')}
-      />
-      <Chip
-        variant="outlined"
-        icon={category ? undefined : 'folder_open'}
-        dotColor={category?.color}
-        label={category?.name ?? 'Category'}
-        accessibleName={category ? `Category: ${category.name}` : 'Category'}
-        onPress={() => setOpenSheetName('categoryId')}
-      />
-      <Chip
-        variant="outlined"
-        icon={WEATHER_ICONS[weather ?? 'cloudy']}
-        iconTint={weather === null ? undefined : colors.onSecondaryContainer}
-        label={weather === null ? 'Weather' : WEATHER_LABELS[weather]}
-        accessibleName={weather === null ? 'Weather' : `Weather: ${WEATHER_LABELS[weather]}`}
-        onPress={() => setOpenSheetName('weather')}
-      />
+    <>
+      <ChipRow>
+        <Chip
+          variant="outlined"
+          icon="calendar_today"
+          label={dateLabel}
+          accessibleName={`Date: ${dateLabel}`}
+          onPress={() => setOpenSheetName('entryDate')}
+        />
+        <Chip
+          variant="outlined"
+          icon={category ? undefined : 'folder_open'}
+          dotColor={category?.color}
+          label={category?.name ?? 'Category'}
+          accessibleName={category ? `Category: ${category.name}` : 'Category'}
+          onPress={() => setOpenSheetName('categoryId')}
+        />
+        <Chip
+          variant="outlined"
+          icon={WEATHER_ICONS[weather ?? 'cloudy']}
+          iconTint={weather === null ? undefined : colors.onSecondaryContainer}
+          label={weather === null ? 'Weather' : WEATHER_LABELS[weather]}
+          accessibleName={weather === null ? 'Weather' : `Weather: ${WEATHER_LABELS[weather]}`}
+          onPress={() => setOpenSheetName('weather')}
+        />
+      </ChipRow>
       <DatePickerSheet
         isOpen={openSheetName === 'entryDate'}
         date={entryDate}
@@ -87,10 +88,6 @@ export function DetailChips({
         onSelect={(selectedWeather) => selectValue('weather', selectedWeather)}
         onClose={closeSheet}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});

@@ -100,6 +100,6 @@ export function EntryForm(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrollView: { flex: 1 },
-  content: { paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
   divider: { height: 1, marginTop: SPACING.sm, backgroundColor: colors.border },
 }));

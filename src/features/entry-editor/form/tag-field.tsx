@@ -76,5 +76,5 @@ export function TagField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  input: { flexGrow: 1, width: 104, minHeight: MIN_TOUCH_SIZE },
+  input: { flexGrow: 1, width: 84, minHeight: MIN_TOUCH_SIZE },
 });

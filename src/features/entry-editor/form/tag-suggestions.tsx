@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { normalizeTag, type TagInput } from '@/core/entries/tag-input';
 import { Chip } from '@/shared/components/chip';
 import { useTagNames } from '@/shared/queries/tag-queries';
-import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
+
+import { ChipRow } from './chip-row';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -26,13 +26,7 @@ export function TagSuggestions({
 
   if (suggestions.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.row}
-    >
+    <ChipRow>
       {suggestions.map((tag) => (
         <Chip
           key={tag}
@@ -43,11 +37,6 @@ export function TagSuggestions({
           onPress={() => onSelect(tag)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_PADDING },
-  row: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING },
-});
