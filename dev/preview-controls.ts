@@ -4,7 +4,7 @@ import { updatePreviewOptions, type PreviewOptions } from './preview-options';
 
 /** What the Chromium tests, or a developer in the console, can change and observe. */
 interface PreviewControls {
-  /** Takes effect at once, except for `journal`, which needs a reload. */
+  /** Takes effect at once, except for `journal` and `keyDerivation`, which need a reload. */
   updateOptions(changes: Partial<PreviewOptions>): void;
   /** Opens the stored journal a second time, to add data in bulk. Reload afterwards. */
   openJournal(): Promise<Journal>;

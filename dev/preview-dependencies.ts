@@ -40,7 +40,7 @@ async function createStandIns(databaseName: string): Promise<AppDependencies> {
 
 /** Each value of the `journal` option has its own database and files. */
 export async function createPreviewDependencies(): Promise<AppDependencies> {
-  const { journal: journalName } = getPreviewOptions();
+  const { journal: journalName, keyDerivation } = getPreviewOptions();
   const databaseName = `${journalName}.db`;
   const standIns = await createStandIns(databaseName);
   if (journalName !== 'empty') await installSampleJournal(standIns, journalName, databaseName);
@@ -51,5 +51,6 @@ export async function createPreviewDependencies(): Promise<AppDependencies> {
     ...standIns,
     openConnection: () => standIns.openConnection().then(injectDatabaseFaults),
     fileStore: injectFileFaults(standIns.fileStore),
+    nativeCrypto: keyDerivation === 'native' ? webCrypto : { ...webCrypto, deriveKey: null },
   };
 }

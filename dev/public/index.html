@@ -36,6 +36,12 @@
       * {
         scrollbar-width: none;
       }
+
+      /* As on a phone, a covered screen keeps its layout, and so a list keeps its scroll position. */
+      #root [inert][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -15,7 +15,9 @@ const PHONES = [
 async function waitForRendering(page: Page): Promise<void> {
   // A lazy image on a hidden screen never loads.
   await page.waitForFunction(() =>
-    Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
+    Array.from(document.images).every(
+      (image) => image.complete || !image.checkVisibility({ visibilityProperty: true }),
+    ),
   );
   await page.evaluate(async (frameCount) => {
     for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame);

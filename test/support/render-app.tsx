@@ -1,5 +1,5 @@
 // This import comes first, because it registers the router's mocks.
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useEffect, type ReactNode } from 'react';
@@ -16,6 +16,8 @@ import { createTestDevice, type TestDevice } from './test-device';
 import { registerJournalDevice } from './test-journal';
 import { createTestPlatform, mockAppState } from './test-platform';
 
+const COMPILATION_TIMEOUT_MS = 600_000;
+
 interface RenderAppOptions {
   /** A device that already holds data. The default is a fresh install. */
   readonly device?: TestDevice;
@@ -29,10 +31,13 @@ function JournalObserver({ onJournal }: { readonly onJournal: (journal: Journal)
   return null;
 }
 
-/** WebAssembly compiles in real time, which a wait under fake timers would not allow for. */
-async function loadSqlJs(): Promise<void> {
+// With an empty Jest cache, compiling the routes can take longer than the timeout of one test.
+// WebAssembly also compiles in real time, which a wait under fake timers would not allow for.
+beforeAll(async () => {
+  const routes = getMockContext('app');
+  for (const routePath of routes.keys()) routes(routePath);
   await (await openSqlJsConnection()).close();
-}
+}, COMPILATION_TIMEOUT_MS);
 
 /**
  * Launches the app on the real routes, under fake timers, and waits for its first screen.
@@ -40,7 +45,6 @@ async function loadSqlJs(): Promise<void> {
  */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { device = createTestDevice(), url = '/', overrides } = options;
-  await loadSqlJs();
   device.terminateApp();
   dismissAll();
 

@@ -13,9 +13,12 @@ jest.mock('react-native-quick-crypto', () => ({ pbkdf2: mockPbkdf2 }));
 
 // The public functions of expo-crypto, on node:crypto, with its nonce, ciphertext, tag layout.
 jest.mock('expo-crypto', () => {
-  const { createCipheriv, createDecipheriv } = require('node:crypto');
+  const { createCipheriv, createDecipheriv, createHash } = require('node:crypto');
   const { Buffer } = require('node:buffer');
   return {
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digest: async (algorithm: string, data: Bytes) =>
+      Uint8Array.from(createHash(algorithm).update(data).digest()).buffer,
     AESEncryptionKey: { import: async (bytes: Bytes) => ({ bytes }) },
     AESSealedData: { fromCombined: (bytes: Bytes) => ({ bytes }) },
     async aesEncryptAsync(plaintext: Bytes, key: { bytes: Bytes }, options: Options) {
@@ -100,4 +103,12 @@ describe('AES-GCM', () => {
 
     await expect(nativeCrypto.decrypt(input)).rejects.toThrow('authenticate');
   });
+});
+
+test('computeSha256 gives the FIPS 180 digest of "abc"', async () => {
+  const digest = await createCryptoWithModules([]).computeSha256(utf8ToBytes('abc'));
+
+  expect(bytesToHex(digest)).toBe(
+    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  );
 });
