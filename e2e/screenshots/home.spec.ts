@@ -60,3 +60,50 @@ test('Home and a list after a read error', async ({ page, preview, captureScreen
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreenshot('all-entries-error');
 });
+
+test('cards with long, right-to-left and no text', async ({ page, preview, captureScreenshot }) => {
+  const title = page.getByRole('textbox', { name: 'Title' });
+  const body = page.getByRole('textbox', { name: 'Body' });
+
+  async function saveEntry(): Promise<void> {
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
+    await expect(title).toBeHidden();
+  }
+
+  await preview.open('/editor/new');
+  await preview.choosePhotos(page.getByRole('button', { name: 'Add photos' }).first(), ['fig']);
+  await expect(page.getByText(/^Draft saved/)).toBeVisible();
+  await preview.restart();
+  await expect(page.getByRole('button', { name: 'Drafts (1)' })).toBeVisible();
+  await captureScreenshot('home-only-drafts');
+
+  await page.getByRole('button', { name: 'Drafts (1)' }).click();
+  await expect(page.getByRole('button', { name: /^Photos/ })).toBeVisible();
+  await captureScreenshot('drafts-photo');
+
+  await page.getByRole('button', { name: /^Photos/ }).click();
+  await saveEntry();
+
+  await preview.open('/editor/new');
+  await title.fill('يوم على الشاطئ');
+  await body.fill('كان الماء باردًا والرمل دافئًا، وبقينا حتى غابت الشمس خلف القوارب.');
+  await saveEntry();
+
+  await preview.open('/editor/new');
+  await title.fill(
+    'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch, and the long way back',
+  );
+  await body.fill('The train was late, so we walked. '.repeat(20));
+  await page.getByRole('button', { name: /^Category/ }).click();
+  await page.getByRole('button', { name: 'New category' }).click();
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill('Weekends away with the whole family 2027');
+  await page.getByRole('button', { name: /^Add/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await saveEntry();
+
+  await preview.open('/entries');
+  await expect(page.getByRole('button', { name: /^Llanfair/ })).toBeVisible();
+  await captureScreenshot('all-entries-long-content');
+});

@@ -100,7 +100,8 @@ function PlaintextContent(props: EntryCardProps): ReactElement {
           text={cardText.heading}
           ranges={titleRanges}
           variant="cardTitle"
-          numberOfLines={2}
+          // Truncating could hide a match at the end of the title.
+          numberOfLines={titleRanges?.length ? undefined : 2}
         />
         {excerpt !== '' && (
           <HighlightedText

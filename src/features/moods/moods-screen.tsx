@@ -7,7 +7,6 @@ import { getFirstDate, getYear, isYearInRange, type YearMonth } from '@/core/cal
 import type { DatedMood } from '@/core/lists/entry-list-repository';
 import { ErrorState } from '@/shared/components/error-state';
 import { Screen, ScreenScrollView } from '@/shared/components/screen';
-import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
 import { StackHeader } from '@/shared/components/stack-header';
 import { StepButtons } from '@/shared/components/step-buttons';
 import { TabHeader } from '@/shared/components/tab-header';
@@ -15,9 +14,10 @@ import { Text } from '@/shared/components/text';
 import { formatCount } from '@/shared/format/numbers';
 import { useToday } from '@/shared/hooks/use-today';
 import { useDatedMoods } from '@/shared/queries/mood-queries';
-import { RADII, SPACING } from '@/shared/theme/tokens';
+import { SPACING } from '@/shared/theme/tokens';
 
 import { MoodCountsCard } from './mood-counts-card';
+import { MoodsSkeleton } from './moods-skeleton';
 import { YearGrid } from './year-grid';
 
 function openCalendar(month: YearMonth): void {
@@ -94,16 +94,6 @@ function YearMoods({ year, datedMoods }: YearMoodsProps): ReactElement {
   );
 }
 
-function MoodsSkeleton(): ReactElement {
-  return (
-    <SkeletonGroup style={styles.skeleton}>
-      <Skeleton height={314} radius={RADII.card} />
-      <Skeleton height={196} radius={RADII.card} />
-    </SkeletonGroup>
-  );
-}
-
 const styles = StyleSheet.create({
   emptyMessage: { padding: SPACING.lg },
-  skeleton: { gap: SPACING.md },
 });

@@ -20,7 +20,7 @@ export function ErrorState({
       icon="error"
       tone="danger"
       title={title}
-      message={getUserMessage(error)}
+      message={getUserMessage(error, 'Nothing was changed. Try again.')}
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
     />
   );
