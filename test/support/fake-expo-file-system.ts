@@ -40,7 +40,7 @@ function getBytes(uri: string): Uint8Array {
   return bytes;
 }
 
-export const FileMode = { WriteOnly: 'w' };
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 export class File {
   readonly uri: string;
@@ -79,10 +79,17 @@ export class File {
   open() {
     getBytes(this.uri);
     fakeDisk.openHandleCount += 1;
+    let offset = 0;
     return {
+      readBytes: async (maxByteCount: number) => {
+        const bytes = getBytes(this.uri).slice(offset, offset + maxByteCount);
+        offset += bytes.length;
+        return bytes;
+      },
       writeBytes: async (bytes: Uint8Array) => {
         if (fakeDisk.writeError) throw fakeDisk.writeError;
-        fakeDisk.bytesByUri.set(this.uri, bytes.slice(0, fakeDisk.maxWriteByteCount));
+        const parts = [getBytes(this.uri), bytes.subarray(0, fakeDisk.maxWriteByteCount)];
+        fakeDisk.bytesByUri.set(this.uri, new Uint8Array(Buffer.concat(parts)));
       },
       close: () => {
         fakeDisk.openHandleCount -= 1;
@@ -101,6 +108,12 @@ export class Directory {
 
   get exists() {
     return listUris(this.uri).length > 0;
+  }
+
+  createFile(name: string) {
+    const file = new File(this, name);
+    file.create();
+    return file;
   }
 
   delete() {

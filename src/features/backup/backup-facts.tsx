@@ -5,10 +5,9 @@ import { ListGroup } from '@/shared/components/list-group';
 import { ListRow } from '@/shared/components/list-row';
 
 const PROTECTED_ENTRY_NOTES = {
-  none: 'They stay encrypted under a password, apart from their dates and categories.',
-  password: 'They stay encrypted under your lock password, apart from their dates and categories.',
-  pattern:
-    'They stay encrypted under a password you choose, apart from their dates and categories.',
+  none: 'They need a password. Only their dates and categories show.',
+  password: 'They need your lock password. Only their dates and categories show.',
+  pattern: 'They need a password you choose. Only their dates and categories show.',
 } as const;
 
 export function BackupFacts(): ReactElement {

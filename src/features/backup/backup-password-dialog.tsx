@@ -56,7 +56,7 @@ function PasswordFields({ openBackup, onClose }: PasswordFieldsProps): ReactElem
       <Button label="Cancel" variant="secondary" onPress={() => onClose(null)} />
       {hasUnprotectedEntries && (
         <Button
-          label="Restore the rest without them"
+          label="Skip protected entries"
           variant="text"
           isDisabled={isRunning}
           onPress={() => onClose('skipped')}
@@ -75,9 +75,8 @@ export function BackupPasswordDialog({
     <Dialog
       isOpen={isOpen}
       onClose={() => fieldsProps.onClose(null)}
-      icon="key"
-      title="Enter the backup’s password"
-      message={`It holds ${protectedCount}. Use the lock password you had then, or the one you chose for this backup.`}
+      title="Backup password"
+      message={`To restore ${protectedCount}, enter the lock password you had then, or the one you chose for this backup.`}
     >
       <PasswordFields {...fieldsProps} />
     </Dialog>

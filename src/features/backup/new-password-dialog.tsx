@@ -27,9 +27,8 @@ export function NewPasswordDialog({ isOpen, onClose }: NewPasswordDialogProps): 
     <Dialog
       isOpen={isOpen}
       onClose={() => onClose(null)}
-      icon="key"
-      title="Choose a backup password"
-      message="A pattern is too easy to guess once a file is copied. You’ll need this password to restore your protected entries, and it can’t be recovered."
+      title="Set a backup password"
+      message="A pattern is too weak for a file. You’ll need this to restore protected entries, and it can’t be recovered."
     >
       <NewPasswordFields onClose={onClose} />
     </Dialog>

@@ -29,7 +29,7 @@ function confirmRestore(openBackup: OpenBackup): Promise<boolean> {
     title: 'Restore this backup?',
     message:
       `Saved on ${date} at ${formatTime(createdAt)}, with ${formatContents(openBackup, photoCount)}.` +
-      '\n\nIt’s added to your journal. Where both have the same entry, the newer version is kept.',
+      '\n\nIt’s added to your journal. If an entry is in both, the newer one is kept.',
     confirmLabel: 'Restore',
   });
 }
