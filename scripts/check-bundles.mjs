@@ -15,7 +15,9 @@ function readSourcePaths(platform) {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
   return readdirSync(bundleDirectory)
     .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName))).sources);
+    .map((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName))))
+    .flatMap((indexMap) => indexMap.sections)
+    .flatMap((section) => section.map.sources);
 }
 
 for (const platform of PLATFORMS) {

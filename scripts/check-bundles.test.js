@@ -10,7 +10,8 @@ function checkBundles(sourcesByPlatform) {
   for (const [platform, sources] of Object.entries(sourcesByPlatform)) {
     const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
     fs.mkdirSync(bundleDirectory, { recursive: true });
-    fs.writeFileSync(path.join(bundleDirectory, 'index.js.map'), JSON.stringify({ sources }));
+    const indexMap = { sections: sources.map((source) => ({ map: { sources: [source] } })) };
+    fs.writeFileSync(path.join(bundleDirectory, 'index.js.map'), JSON.stringify(indexMap));
   }
   const scriptPath = path.join(__dirname, 'check-bundles.mjs');
   const result = spawnSync(process.execPath, [scriptPath, outputDirectory], { encoding: 'utf8' });
