@@ -31,7 +31,7 @@ export function BackupReminder(): ReactElement | null {
       <ListRow
         icon="archive"
         title="Time for a backup"
-        subtitle="Your latest entries are only on this phone."
+        subtitle="Keep a copy of what’s new."
         onPress={() => router.push('/backup')}
         trailing={<IconButton icon="close" label="Dismiss reminder" onPress={dismissReminder} />}
       />
