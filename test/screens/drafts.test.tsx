@@ -1,6 +1,6 @@
 import { renderApp, type RenderedApp } from '../support/render-app';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createUnlockedJournal, saveTestDraft, saveTestEntry } from '../support/builders';
 import { createTestJournal } from '../support/test-journal';
@@ -13,6 +13,12 @@ async function renderWithDeletedDraft(): Promise<RenderedApp> {
   const app = await renderApp({ device, url: '/drafts' });
   await app.user.press(await screen.findByRole('button', { name: 'Delete draft: Half done' }));
   return app;
+}
+
+/** Lets the queued writes finish first. */
+async function countStoredDrafts(app: RenderedApp): Promise<number> {
+  await app.advanceTime(0);
+  return app.journal.lists.countDrafts();
 }
 
 describe('Drafts', () => {
@@ -52,7 +58,7 @@ describe('deleting a draft', () => {
     const app = await renderWithDeletedDraft();
 
     expect(screen.getByText('No drafts')).toBeOnTheScreen();
-    expect(await app.journal.lists.countDrafts()).toBe(1);
+    expect(await countStoredDrafts(app)).toBe(1);
   });
 
   it('is cancelled by Undo', async () => {
@@ -62,7 +68,7 @@ describe('deleting a draft', () => {
     await app.advanceTime(UNDO_TIMEOUT_MS);
 
     expect(screen.getByText('Half done')).toBeOnTheScreen();
-    expect(await app.journal.lists.countDrafts()).toBe(1);
+    expect(await countStoredDrafts(app)).toBe(1);
   });
 
   it('is committed when the Undo timeout ends', async () => {
@@ -70,7 +76,7 @@ describe('deleting a draft', () => {
 
     await app.advanceTime(UNDO_TIMEOUT_MS);
 
-    await waitFor(async () => expect(await app.journal.lists.countDrafts()).toBe(0));
+    expect(await countStoredDrafts(app)).toBe(0);
   });
 
   it('is committed when the screen closes', async () => {
@@ -78,7 +84,7 @@ describe('deleting a draft', () => {
 
     await app.user.press(screen.getByRole('button', { name: 'Back' }));
 
-    await waitFor(async () => expect(await app.journal.lists.countDrafts()).toBe(0));
+    expect(await countStoredDrafts(app)).toBe(0);
   });
 
   it('reports a write error and shows the draft again', async () => {

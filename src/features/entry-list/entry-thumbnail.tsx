@@ -13,7 +13,7 @@ const THUMBNAIL_WIDTH = 80;
 
 interface EntryThumbnailProps {
   readonly kind: VisualKind;
-  /** Null for a draft, or when the thumbnail could not be rendered. */
+  /** Null when no thumbnail has been rendered. */
   readonly fileName: string | null;
 }
 

@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/button';
 import { ProgressBar } from '../components/progress-bar';
 import { Dialog } from '../overlay/dialog';
 import { Portal } from '../overlay/portal';
-import { MOTION_DURATION_MS } from '../theme/tokens';
+import { MOTION_DURATION_MS, SPACING } from '../theme/tokens';
 import { removeDialog, useFeedbackStore, type DialogRequest } from './feedback-store';
 import { Toast } from './toast';
 
@@ -46,7 +47,9 @@ function RequestedDialog({
   return (
     <Dialog isOpen={isOpen} onClose={onDismiss} {...heading}>
       {progressFraction !== undefined && (
-        <ProgressBar fraction={progressFraction} label={heading.title} />
+        <View style={buttons.length > 0 && styles.progressAboveButtons}>
+          <ProgressBar fraction={progressFraction} label={heading.title} />
+        </View>
       )}
       {buttons.map((button) => (
         <Button key={button.label} {...button} />
@@ -54,3 +57,7 @@ function RequestedDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  progressAboveButtons: { marginBottom: SPACING.md },
+});
