@@ -159,3 +159,17 @@ test('holding a page at the end of a long strip scrolls it', async ({ canvas, pa
 
   await expect(canvas.getButton('Page 1, sky paper')).toBeVisible();
 });
+
+test('a pinch zooms a page that is open full screen', async ({ canvas, page, preview, touch }) => {
+  await canvas.chooseOption('Thick');
+  await touch.drag(await canvas.getScreenPoint(600, 300), await canvas.getScreenPoint(600, 1100));
+  await canvas.saveAndReopenEntry(preview);
+  await canvas.pressButton(/^Page 1,/);
+  const center = await getPoint(page.getByRole('img', { name: /^Page 1,/ }));
+
+  await touch.pinch({ center, scale: 4 });
+  await touch.pinch({ center, scale: 4 });
+
+  // The line is 100 units right of the centre, which is 151 points at the maximum zoom.
+  await expect.poll(() => canvas.readScreenColor({ ...center, x: center.x + 151 })).toBe(BLACK_INK);
+});

@@ -1,5 +1,6 @@
 import { CanvasDriver } from '../support/canvas-driver';
 import { test } from '../support/fixtures';
+import { getPoint } from '../support/touch-driver';
 
 test.describe.configure({ timeout: 360_000 });
 
@@ -50,8 +51,15 @@ test('a new canvas and its limits', async ({ page, preview, captureScreenshot })
   await canvas.pressButton('Text');
   await captureScreenshot('canvas-text-tool');
 
+  await canvas.addText('Before I forget', 200, 600);
+  const handle = await getPoint(page.getByTestId('selection-handle'));
+  await page.mouse.move(handle.x, handle.y);
+  await page.mouse.down();
+  await page.mouse.move(handle.x - 10, handle.y + 96, { steps: 6 });
+  await captureScreenshot('canvas-rotating');
+  await page.mouse.up();
+
   await preview.updateOptions({ storage: 'full' });
-  await canvas.addText('Before I forget', 120, 400);
   for (let pageCount = 1; pageCount < 20; pageCount += 1) await canvas.pressButton('Add page');
   await canvas.getButton('Retry').waitFor();
   await canvas.pressButton('Add page');

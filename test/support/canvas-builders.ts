@@ -13,7 +13,7 @@ import type {
 import { createStrokeElement, type Stroke } from '@/core/canvas/stroke-elements';
 import { LIMITS } from '@/core/limits';
 
-export const TEST_PEN: Pen = { color: '#1D2420', strokeWidth: 8 };
+const TEST_PEN: Pen = { color: '#1D2420', strokeWidth: 8 };
 
 const DEFAULT_BOX: ElementBox = { x: 100, y: 100, width: 200, height: 100, rotation: 0 };
 

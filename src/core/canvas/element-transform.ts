@@ -28,7 +28,7 @@ export interface ElementTransform {
   readonly rotationDegrees: number;
 }
 
-export interface ScaleRange {
+interface ScaleRange {
   readonly min: number;
   readonly max: number;
 }
@@ -94,7 +94,7 @@ export function constrainBox(box: ElementBox): ElementBox {
 }
 
 /** The uniform scales that keep both sides of `box` within the size limits. */
-export function getBoxScaleRange(box: ElementBox): ScaleRange {
+function getBoxScaleRange(box: ElementBox): ScaleRange {
   'worklet';
   return {
     min: MIN_ELEMENT_SIZE / Math.min(box.width, box.height),

@@ -35,7 +35,7 @@ function clampCenter(center: number, pageLength: number, visibleLength: number):
   return clamp(center, visibleLength / 2, pageLength - visibleLength / 2);
 }
 
-export function constrainViewport(viewport: Viewport, stageSize: Size): Viewport {
+function constrainViewport(viewport: Viewport, stageSize: Size): Viewport {
   'worklet';
   const zoom = clamp(viewport.zoom, 1, MAX_ZOOM);
   const scale = getFitScale(stageSize) * zoom;

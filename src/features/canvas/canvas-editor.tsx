@@ -17,7 +17,7 @@ import { useCanvasFonts, type CanvasFonts } from './rendering/canvas-fonts';
 import { measureText } from './rendering/text-layout';
 import { Stage } from './stage/stage';
 import { TextEditLayer } from './stage/text-edit-layer';
-import { StageScreen } from './stage-screen';
+import { StageBackdrop } from './stage-backdrop';
 import { EditorStoreContext } from './state/editor-context';
 import { createEditorStore } from './state/editor-store';
 import { PageStrip } from './strip/page-strip';
@@ -81,7 +81,9 @@ function EditorContent(props: CanvasEditorProps & { readonly fonts: CanvasFonts 
 /** Edits the session's pages. Undo history and decoded photos last only while it is mounted. */
 export function CanvasEditor(props: CanvasEditorProps): ReactElement {
   const fonts = useCanvasFonts();
-  return <StageScreen>{fonts !== null && <EditorContent {...props} fonts={fonts} />}</StageScreen>;
+  return (
+    <StageBackdrop>{fonts !== null && <EditorContent {...props} fonts={fonts} />}</StageBackdrop>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -18,6 +18,8 @@ interface PageThumbnailProps {
   readonly page: CanvasPage;
   readonly photos: readonly Photo[];
   readonly width: number;
+  /** Shows only the paper, for a thumbnail that is scrolled out of view. */
+  readonly isDeferred?: boolean;
 }
 
 /** Rasterizing blocks the JavaScript thread, so a thumbnail waits for a pause in the editing. */
@@ -52,15 +54,18 @@ function PageImage(props: PageThumbnailProps & { readonly fonts: CanvasFonts }):
   }, [initialPage, page, readPhotoBytes, renderer, width]);
 
   // The entry may be protected, so the image enters neither the disk nor the memory cache.
-  return <Image source={uri} cachePolicy="none" alt="" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image source={uri} cachePolicy="none" loading="eager" alt="" style={StyleSheet.absoluteFill} />
+  );
 }
 
 /** A decorative picture of a page; its parent provides the accessible name. */
-export function PageThumbnail({ page, photos, width }: PageThumbnailProps): ReactElement {
+export function PageThumbnail(props: PageThumbnailProps): ReactElement {
+  const { page, photos, width, isDeferred = false } = props;
   const styles = useStyles();
   const fonts = useCanvasFonts();
   const backgroundColor = PAPER_COLORS[page.background];
-  const hasImage = fonts !== null && page.elements.length > 0 && width > 0;
+  const hasImage = !isDeferred && fonts !== null && page.elements.length > 0 && width > 0;
   return (
     <View
       aria-hidden
@@ -75,9 +80,9 @@ export function PageThumbnail({ page, photos, width }: PageThumbnailProps): Reac
 
 const useStyles = createThemedStyles(({ colors }) => ({
   page: {
-    borderColor: colors.border,
+    borderColor: colors.accentBorder,
     borderRadius: RADII.page,
-    borderWidth: StyleSheet.hairlineWidth,
+    borderWidth: 1,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   FilterMode,
   MipmapMode,
   PaintStyle,
@@ -17,6 +18,7 @@ import {
   type PaperBackground,
   type Pen,
   type Rect,
+  type Size,
   type StrokeElement,
   type TextElement,
 } from '@/core/canvas/canvas-types';
@@ -72,19 +74,17 @@ export function drawPaper(canvas: SkCanvas, background: PaperBackground): void {
   fillRect(canvas, pageRect, PAPER_COLORS[background]);
 }
 
-/** Fills `targetRect` with the centre of `image`, cropping what does not fit. */
-export function drawCroppedImage(canvas: SkCanvas, image: SkImage, targetRect: Rect): void {
-  const scale = Math.min(image.width() / targetRect.width, image.height() / targetRect.height);
-  const [width, height] = [targetRect.width * scale, targetRect.height * scale];
-  const sourceRect = {
-    x: (image.width() - width) / 2,
-    y: (image.height() - height) / 2,
-    width,
-    height,
-  };
+/** Fills a rectangle at the origin with the centre of `image`, cropping what does not fit. */
+export function drawCroppedImage(canvas: SkCanvas, image: SkImage, { width, height }: Size): void {
+  const scale = Math.max(width / image.width(), height / image.height());
   const paint = Skia.Paint();
-  const [filterMode, mipmapMode] = [FilterMode.Linear, MipmapMode.Linear];
-  canvas.drawImageRectOptions(image, sourceRect, targetRect, filterMode, mipmapMode, paint);
+  canvas.save();
+  canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, true);
+  canvas.translate((width - image.width() * scale) / 2, (height - image.height() * scale) / 2);
+  canvas.scale(scale, scale);
+  // On phones drawImageRect samples strictly, which turns mipmaps off and makes small photos noisy.
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
+  canvas.restore();
   paint.dispose();
 }
 
@@ -100,7 +100,7 @@ export function drawImageElement(canvas: SkCanvas, element: ImageElement, photo:
   const localRect = { x: 0, y: 0, width: element.width, height: element.height };
   drawInBox(canvas, element, () => {
     if (typeof photo === 'string') fillRect(canvas, localRect, PLACEHOLDER_COLORS.border);
-    else drawCroppedImage(canvas, photo, localRect);
+    else drawCroppedImage(canvas, photo, element);
     if (photo === 'missing') drawMissingPhotoIcon(canvas, localRect);
   });
 }

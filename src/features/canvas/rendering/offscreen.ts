@@ -75,7 +75,7 @@ export function downscaleImage(image: SkImage, maxEdgePixels: number): SkImage {
     height: Math.ceil(image.height() * scale),
   };
   try {
-    return rasterize(size, (canvas) => drawCroppedImage(canvas, image, { x: 0, y: 0, ...size }));
+    return rasterize(size, (canvas) => drawCroppedImage(canvas, image, size));
   } finally {
     image.dispose();
   }

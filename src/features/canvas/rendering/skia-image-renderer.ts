@@ -23,7 +23,7 @@ export const skiaImageRenderer: ImageRenderer = {
   async renderPhotoThumbnail(photoBytes, sizePixels) {
     const photo = decodeImage(photoBytes);
     if (photo === null) return null;
-    const square = { x: 0, y: 0, width: sizePixels, height: sizePixels };
+    const square = { width: sizePixels, height: sizePixels };
     try {
       const thumbnail = rasterize(square, (canvas) => {
         // JPEG has no alpha channel, and a PNG's transparent pixels would turn black.

@@ -1,7 +1,6 @@
 import { Picture } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import { getBox } from '@/core/canvas/geometry';
 import type { Photo } from '@/core/entries/entry-types';
 
 import type { CanvasFonts } from '../rendering/canvas-fonts';
@@ -13,7 +12,7 @@ import { replacePicture, useSharedPicture } from '../rendering/use-shared-pictur
 import { useEditorState } from '../state/editor-context';
 import { getSelectedElement } from '../state/editor-store';
 import { ActiveLayer } from './active-layer';
-import type { StageValues } from './stage-values';
+import { createStageSelection, type StageValues } from './stage-values';
 
 interface PageSceneProps {
   readonly values: StageValues;
@@ -50,8 +49,7 @@ export function PageScene({ values, photos, fonts }: PageSceneProps): ReactEleme
     replacePicture(backPicture, back);
     replacePicture(selectionPicture, selected);
     replacePicture(frontPicture, front);
-    const box = selectedElement && getBox(selectedElement);
-    values.selection.set(box && { recordedBox: box, box });
+    values.selection.set(createStageSelection(selectedElement));
   });
 
   return (

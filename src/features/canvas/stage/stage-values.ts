@@ -5,8 +5,9 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { ElementBox, Size } from '@/core/canvas/canvas-types';
+import type { CanvasElement, ElementBox, Size } from '@/core/canvas/canvas-types';
 import { transformBox } from '@/core/canvas/element-transform';
+import { getBox } from '@/core/canvas/geometry';
 import { IDLE_GESTURE, type GestureState } from '@/core/canvas/gestures/gesture-types';
 import {
   FITTED_VIEWPORT,
@@ -20,6 +21,11 @@ export interface StageSelection {
   readonly recordedBox: ElementBox;
   /** The box after the last finished gesture, which JavaScript may not have recorded yet. */
   readonly box: ElementBox;
+}
+
+export function createStageSelection(element: CanvasElement | null): StageSelection | null {
+  const box = element && getBox(element);
+  return box && { recordedBox: box, box };
 }
 
 /** Everything that changes while a finger moves. It lives on the UI thread, outside React. */

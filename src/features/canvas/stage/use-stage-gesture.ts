@@ -14,8 +14,9 @@ import { applyPointersUp, cancelGesture } from '@/core/canvas/gestures/pointer-u
 import { isPageFull } from '@/core/canvas/page-elements';
 
 import { tryEdit, useEditorState, useEditorStore } from '../state/editor-context';
+import { getSelectedElement } from '../state/editor-store';
 import { runGestureCommand } from '../state/gesture-actions';
-import type { StageValues } from './stage-values';
+import { createStageSelection, type StageValues } from './stage-values';
 
 /** Shows a command's result at once, without waiting for the JavaScript thread. */
 function previewCommand({ selection, pendingPaths }: StageValues, command: GestureCommand): void {
@@ -65,7 +66,14 @@ export function useStageGesture(values: StageValues, stageSize: Size): PanGestur
 
   const runCommand = (command: GestureCommand): void => {
     if (command.type === 'addStroke') releasePendingPath(values);
+    const previousElement = getSelectedElement(store.getState());
     tryEdit(() => runGestureCommand(store, command));
+    // No render corrects the preview of a command that changed nothing, such as a pinch of text
+    // that is already at its smallest size.
+    const wasPreviewed = command.type === 'select' || command.type === 'transform';
+    if (wasPreviewed && getSelectedElement(store.getState()) === previousElement) {
+      selection.set(createStageSelection(previousElement));
+    }
   };
 
   const getContext = (): GestureContext => {

@@ -24,10 +24,12 @@ function writePages(store: EditorStore, pages: readonly CanvasPage[], visiblePag
 
 /** Appends a page with the visible page's paper, and shows it. */
 export function addPage(store: EditorStore): void {
-  const { pages, page } = store.getState();
+  const { pages, page, tool } = store.getState();
   if (pages.length >= LIMITS.pagesPerEntry) throw new InvalidInputError(PAGE_LIMIT_MESSAGE);
   const newPage = createEmptyPage(store.createId(), page.background);
   writePages(store, [...pages, newPage], newPage.id);
+  // An empty page has nothing to select or erase.
+  if (tool === 'select' || tool === 'eraser') store.setState({ tool: 'pen' });
 }
 
 /** Deleting the only page leaves an empty one. */

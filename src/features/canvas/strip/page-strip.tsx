@@ -58,6 +58,7 @@ export function PageStrip({ photos }: { readonly photos: readonly Photo[] }): Re
             pageCount={pages.length}
             photos={photos}
             isStripScrollable={maxScrollX > 0}
+            stripWidth={visibleSize.width}
             drag={drag}
             scrollX={scrollX}
           />

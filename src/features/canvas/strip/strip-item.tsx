@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedReaction,
@@ -25,6 +25,7 @@ import { createPageCommands } from './page-commands';
 import {
   getDisplacedIndex,
   getNearestSlotIndex,
+  isSlotNearView,
   SLOT_HEIGHT,
   SLOT_WIDTH,
   THUMBNAIL_WIDTH,
@@ -41,12 +42,13 @@ interface StripItemProps {
   readonly pageCount: number;
   readonly photos: readonly Photo[];
   readonly isStripScrollable: boolean;
+  readonly stripWidth: number;
   readonly drag: SharedValue<StripDrag | null>;
   readonly scrollX: SharedValue<number>;
 }
 
 export function StripItem(props: StripItemProps): ReactElement {
-  const { page, index, pageCount, photos, isStripScrollable, drag, scrollX } = props;
+  const { page, index, pageCount, photos, isStripScrollable, stripWidth, drag, scrollX } = props;
   const styles = useStyles();
   const store = useEditorStore();
   // Worklets capture the id, never the page with all of its points.
@@ -54,6 +56,14 @@ export function StripItem(props: StripItemProps): ReactElement {
   const isVisible = useEditorState((state) => state.page.id === pageId);
   const contentX = useSharedValue(index * SLOT_WIDTH);
   const grabOffset = useSharedValue(0);
+  const [hasBeenInView, setHasBeenInView] = useState(false);
+
+  useAnimatedReaction(
+    () => isSlotNearView(index, scrollX.get(), stripWidth),
+    (isNearView, wasNearView) => {
+      if (isNearView && !wasNearView) scheduleOnRN(setHasBeenInView, true);
+    },
+  );
 
   useEffect(() => contentX.set(withTiming(index * SLOT_WIDTH, SLIDE_TIMING)), [contentX, index]);
 
@@ -123,7 +133,12 @@ export function StripItem(props: StripItemProps): ReactElement {
           {...getAccessibilityActionProps(actions)}
           style={[styles.ring, isVisible && styles.visibleRing]}
         >
-          <PageThumbnail page={page} photos={photos} width={THUMBNAIL_WIDTH} />
+          <PageThumbnail
+            page={page}
+            photos={photos}
+            width={THUMBNAIL_WIDTH}
+            isDeferred={!hasBeenInView}
+          />
         </Pressable>
       </GestureDetector>
     </Animated.View>

@@ -31,3 +31,10 @@ export function getAutoScrollDirection(visibleX: number, visibleWidth: number): 
   if (visibleX < 0) return -1;
   return visibleX + SLOT_WIDTH > visibleWidth ? 1 : 0;
 }
+
+/** Whether the slot is in the visible part of the strip, or next to it. */
+export function isSlotNearView(index: number, scrollX: number, visibleWidth: number): boolean {
+  'worklet';
+  const visibleX = index * SLOT_WIDTH - scrollX;
+  return visibleX > -2 * SLOT_WIDTH && visibleX < visibleWidth + SLOT_WIDTH;
+}

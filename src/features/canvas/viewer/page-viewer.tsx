@@ -13,7 +13,7 @@ import { SPACING } from '@/shared/theme/tokens';
 import { createPanActions, getAccessibilityActionProps } from '../accessibility-actions';
 import { formatPageDescription } from '../canvas-labels';
 import { PageThumbnail } from '../page-thumbnail';
-import { StageScreen } from '../stage-screen';
+import { StageBackdrop } from '../stage-backdrop';
 import { useLayoutSize } from '../use-layout-size';
 import { ZoomButton } from '../zoom-button';
 import { PageStepper } from './page-stepper';
@@ -70,7 +70,7 @@ export function PageViewer(props: PageViewerProps): ReactElement {
 
   return (
     <Portal>
-      <StageScreen role="dialog" aria-modal aria-label="Canvas pages">
+      <StageBackdrop role="dialog" aria-modal aria-label="Canvas pages">
         <View style={styles.header}>
           <IconButton icon="close" label="Close" onPress={onClose} />
           <PageStepper
@@ -90,7 +90,7 @@ export function PageViewer(props: PageViewerProps): ReactElement {
             {pages.map(renderPage)}
           </Pager>
         </View>
-      </StageScreen>
+      </StageBackdrop>
     </Portal>
   );
 }

@@ -5,7 +5,7 @@ import { Screen } from '@/shared/components/screen';
 import { useTheme } from '@/shared/theme/theme-provider';
 
 /** A screen in the theme's darkest background, against which paper and toolbars stand out. */
-export function StageScreen(viewProps: ViewProps): ReactElement {
+export function StageBackdrop(viewProps: ViewProps): ReactElement {
   const { isDark } = useTheme();
   return (
     <Screen background={isDark ? 'background' : 'surfaceMuted'} hasBottomInset {...viewProps} />
