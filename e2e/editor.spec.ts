@@ -126,3 +126,20 @@ test('the longest possible body scrolls to its end in Entry View', async ({ page
     await expect(lastBlock).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test('an entry keeps its date in another time zone', async ({ page, preview }) => {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Auckland' });
+  await preview.open('/editor/new?date=2023-01-01');
+  await getField(page, 'Title').fill('New year');
+  await getButton(page, 'Save').click();
+  await getButton(page, /^New year/).waitFor();
+
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Kathmandu' });
+  await preview.restart();
+
+  await getButton(page, /^New year, .* 1 January 2023/).click();
+  await expect(page.getByText(/ 1 January 2023/)).toBeVisible();
+  await getButton(page, 'Edit').click();
+  await expect(getButton(page, /^Date: .* 1 Jan 2023$/)).toBeVisible();
+});

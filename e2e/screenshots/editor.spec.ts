@@ -88,3 +88,21 @@ test('denied photo access on the canvas', async ({ page, preview, captureScreens
   await getButton(page, 'Open settings').waitFor();
   await captureScreenshot('editor-canvas-permission-dialog');
 });
+
+test('an import in progress', async ({ page, preview, captureScreenshot }) => {
+  await preview.open('/editor/new');
+  // The third photo never finishes decoding.
+  await page.evaluate(() => {
+    const decodeImage = window.createImageBitmap.bind(window);
+    let decodeCount = 0;
+    window.createImageBitmap = (source: ImageBitmapSource) =>
+      ++decodeCount < 3 ? decodeImage(source) : new Promise(() => undefined);
+  });
+  await preview.choosePhotos(getButton(page, 'Add photos'), ['dogs', 'fig', 'stream', 'sunset']);
+  await page.getByText('Adding photo 3 of 4').waitFor();
+  await captureScreenshot('editor-import-progress');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Stop and leave').waitFor();
+  await captureScreenshot('editor-stop-import-dialog');
+});

@@ -63,6 +63,22 @@ describe('a protected entry', () => {
     await waitForPathname(app, '/');
   });
 
+  it('goes Home, not to the previous tab, when the unlock is cancelled after a lock', async () => {
+    const { journal, device } = await createUnlockedJournal();
+    const entryId = await saveTestEntry(journal, { isProtected: true });
+    const app = await renderApp({ device, url: '/calendar' });
+    await act(() => router.push(`/editor/${entryId}`));
+    await submitPassword(app);
+    await fillField('Body', 'Typed just before');
+    await app.setAppStatus('background');
+    await app.setAppStatus('active');
+
+    await pressButton(app, 'Close sheet');
+
+    await waitForPathname(app, '/');
+    expect(await screen.findByRole('button', { name: 'Drafts (1)' })).toBeOnTheScreen();
+  });
+
   it('blocks screenshots', async () => {
     const app = await editProtectedEntry();
 

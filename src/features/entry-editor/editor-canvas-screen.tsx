@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 
 import { CanvasEditor } from '@/features/canvas/canvas-editor';
 import { Button } from '@/shared/components/button';
@@ -8,7 +9,18 @@ import { useEditor } from './editor-context';
 import { LockGate } from './lock-gate';
 import { PHOTO_PERMISSION_HINT } from './use-photo-import';
 
+/** With the canvas's own back swipe off, iOS gives an edge stroke to the enclosing stack. */
+function useDisabledParentSwipe(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    const parentNavigation = navigation.getParent();
+    parentNavigation?.setOptions({ gestureEnabled: false });
+    return () => parentNavigation?.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+}
+
 export function EditorCanvasScreen(): ReactElement {
+  useDisabledParentSwipe();
   const { session, photoImport, closeCanvas } = useEditor();
   return (
     <LockGate>

@@ -19,6 +19,8 @@ export function EntryArticle({ entry }: { readonly entry: Entry }): ReactElement
   return (
     <FlashList
       data={splitBodyIntoBlocks(entry.content.body)}
+      // Otherwise the draft hint, which loads later, is inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={renderBodyBlock}
       ListHeaderComponent={<EntryHeading entry={entry} />}
       ListFooterComponent={<TagsAndAttachments content={entry.content} />}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Photo } from '@/core/entries/entry-types';
 import { Icon } from '@/shared/components/icon';
-import { createThemedStyles } from '@/shared/theme/themed-styles';
 
 import { usePhotoSource } from './use-photo-source';
 
@@ -21,7 +20,6 @@ export function PhotoImage({
   contentFit = 'cover',
   isFullResolution = false,
 }: PhotoImageProps): ReactElement | null {
-  const styles = useStyles();
   const source = usePhotoSource(photo);
   const [failedFileName, setFailedFileName] = useState<string | null>(null);
 
@@ -48,12 +46,11 @@ export function PhotoImage({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   placeholder: {
     position: 'absolute',
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.surfaceMuted,
   },
-}));
+});

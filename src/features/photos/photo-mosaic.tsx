@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import type { Photo } from '@/core/entries/entry-types';
 import { Pressable } from '@/shared/components/pressable';
@@ -14,6 +14,11 @@ import { PhotoViewer } from './photo-viewer';
 
 const TILE_GAP = 3;
 
+/** A wide column also spans the gaps between its shares, so that the rows' edges line up. */
+function getColumnWidth(widthShare: number): ViewStyle {
+  return { flexGrow: widthShare, flexBasis: (widthShare - 1) * TILE_GAP };
+}
+
 /** The first photos of an entry as tiles. A tile opens the full-screen viewer. */
 export function PhotoMosaic({ photos }: { readonly photos: readonly Photo[] }): ReactElement {
   const styles = useStyles();
@@ -24,7 +29,7 @@ export function PhotoMosaic({ photos }: { readonly photos: readonly Photo[] }): 
       {getMosaicRows(photos).map(({ aspectRatio, columns }, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { aspectRatio }]}>
           {columns.map(({ widthShare, tiles }, columnIndex) => (
-            <View key={columnIndex} style={[styles.column, { flex: widthShare }]}>
+            <View key={columnIndex} style={[styles.column, getColumnWidth(widthShare)]}>
               {tiles.map(({ photo, photoIndex, hiddenCount }) => (
                 <Pressable
                   key={photo.id}

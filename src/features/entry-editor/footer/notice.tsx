@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/features/lock/use-announcement';
 import { Icon } from '@/shared/components/icon';
 import { IconButton } from '@/shared/components/icon-button';
 import type { IconName } from '@/shared/components/icon-glyphs';
@@ -25,12 +26,13 @@ interface NoticeProps {
 export function Notice({ tone, icon, message, action, onDismiss }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
       <Text
         role="alert"
-        aria-live="polite"
+
         variant="hint"
         color={foreground}
         style={styles.message}

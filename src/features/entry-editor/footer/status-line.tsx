@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { EditorState } from '@/core/editor/editor-types';
+import type { DraftStatus } from '@/core/editor/editor-types';
+import { formatLocalDate, type LocalDate } from '@/core/local-date';
 import { Text } from '@/shared/components/text';
-import { formatTime } from '@/shared/format/dates';
+import { formatShortDate, formatTime } from '@/shared/format/dates';
 import { formatCount } from '@/shared/format/numbers';
+import { useToday } from '@/shared/hooks/use-today';
 import { SPACING } from '@/shared/theme/tokens';
 
 import { useEditor } from '../editor-context';
@@ -13,14 +15,19 @@ import { countWords } from './word-count';
 
 const WORD_COUNT_DEBOUNCE_MS = 300;
 
-function formatDraftStatus({ draftStatus }: EditorState): string {
+function formatSaveTime(savedAt: number, today: LocalDate): string {
+  const savedDate = formatLocalDate(savedAt);
+  return savedDate === today ? formatTime(savedAt) : formatShortDate(savedDate, today);
+}
+
+function formatDraftStatus(draftStatus: DraftStatus, today: LocalDate): string {
   switch (draftStatus.type) {
     case 'unchanged':
       return '';
     case 'pending':
       return 'Editing…';
     case 'saved':
-      return `Draft saved ${formatTime(draftStatus.savedAt)}`;
+      return `Draft saved ${formatSaveTime(draftStatus.savedAt, today)}`;
     case 'failed':
       return 'Draft not saved';
   }
@@ -38,12 +45,13 @@ function useWordCount(body: string): number {
 
 export function StatusLine({ body }: { readonly body: string }): ReactElement {
   const { session } = useEditor();
-  const draftStatusText = useSessionState(session, formatDraftStatus);
+  const today = useToday();
+  const draftStatus = useSessionState(session, (state) => state.draftStatus);
   const wordCount = useWordCount(body);
   return (
     <View style={styles.line}>
       <Text variant="hint" color="textTertiary">
-        {draftStatusText}
+        {formatDraftStatus(draftStatus, today)}
       </Text>
       <Text variant="hint" color="textTertiary">
         {formatCount(wordCount, 'word', 'words')}

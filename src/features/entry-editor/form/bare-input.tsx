@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { sanitizeText } from '@/core/text/text-input';
@@ -6,7 +6,10 @@ import { BARE_INPUT_STYLE } from '@/shared/components/text-field';
 import { useTheme } from '@/shared/theme/theme-provider';
 import { TEXT_VARIANTS } from '@/shared/theme/typography';
 
+export type InputHandle = ComponentRef<typeof TextInput>;
+
 interface BareInputProps extends TextInputProps {
+  readonly ref?: Ref<InputHandle>;
   readonly label: string;
   readonly variant: keyof typeof TEXT_VARIANTS;
   readonly onChangeText: (sanitizedText: string) => void;

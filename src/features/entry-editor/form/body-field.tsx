@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/shared/theme/tokens';
 
 import { useEditor } from '../editor-context';
 import { useSessionState } from '../use-session-state';
-import { BareInput } from './bare-input';
+import { BareInput, type InputHandle } from './bare-input';
 
 interface BodyFieldProps {
+  readonly ref: Ref<InputHandle>;
   readonly body: string;
   readonly isReadOnly: boolean;
   readonly onChange: (body: string) => void;
@@ -15,7 +16,13 @@ interface BodyFieldProps {
 }
 
 /** Grows with its text. The form scrolls, and keeps the caret above the keyboard. */
-export function BodyField({ body, isReadOnly, onChange, onFocus }: BodyFieldProps): ReactElement {
+export function BodyField({
+  ref,
+  body,
+  isReadOnly,
+  onChange,
+  onFocus,
+}: BodyFieldProps): ReactElement {
   const { session } = useEditor();
   const hasAttachments = useSessionState(
     session,
@@ -23,6 +30,7 @@ export function BodyField({ body, isReadOnly, onChange, onFocus }: BodyFieldProp
   );
   return (
     <BareInput
+      ref={ref}
       label="Body"
       placeholder="What would you like to remember?"
       variant="body"

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -11,6 +11,7 @@ import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
 import { EditorAttachments } from '../attachments/editor-attachments';
 import { useEditor } from '../editor-context';
 import { EditorFooter } from '../footer/editor-footer';
+import type { InputHandle } from './bare-input';
 import { BodyField } from './body-field';
 import { DetailChips } from './detail-chips';
 import { MoodPicker } from './mood-picker';
@@ -27,6 +28,7 @@ export function EntryForm(): ReactElement {
     session,
     actions.saveEntry,
   );
+  const bodyRef = useRef<InputHandle>(null);
   const [footerHeight, setFooterHeight] = useState(0);
   const [areTagSuggestionsVisible, setAreTagSuggestionsVisible] = useState(false);
   const isNewEntry = session.sourceEntryId === null;
@@ -59,6 +61,7 @@ export function EntryForm(): ReactElement {
           isReadOnly={actions.isBusy}
           autoFocus={isNewEntry && isUntouched && startsOnForm}
           onChange={(title) => changeField('title', title)}
+          onSubmit={() => bodyRef.current?.focus()}
           onFocus={() => setAreTagSuggestionsVisible(false)}
         />
         <DetailChips
@@ -79,6 +82,7 @@ export function EntryForm(): ReactElement {
         />
         <View style={styles.divider} />
         <BodyField
+          ref={bodyRef}
           body={values.body}
           isReadOnly={actions.isBusy}
           onChange={(body) => changeField('body', body)}

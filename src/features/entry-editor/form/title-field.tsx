@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
 
@@ -13,6 +12,7 @@ interface TitleFieldProps {
   readonly autoFocus: boolean;
   readonly isReadOnly: boolean;
   readonly onChange: (title: string) => void;
+  readonly onSubmit: () => void;
   readonly onFocus: () => void;
 }
 
@@ -22,6 +22,7 @@ export function TitleField({
   autoFocus,
   isReadOnly,
   onChange,
+  onSubmit,
   onFocus,
 }: TitleFieldProps): ReactElement {
   return (
@@ -39,7 +40,7 @@ export function TitleField({
         submitBehavior="submit"
         returnKeyType="next"
         onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
-        onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+        onSubmitEditing={onSubmit}
         onFocus={onFocus}
         style={styles.input}
       />
