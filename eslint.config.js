@@ -4,7 +4,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const SHIPPED_FILES = ['index.tsx', 'app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.test.{js,ts,tsx}'];
 
-/** For each layer, the directories that it must not import. See docs/architecture.md. */
+/** For each layer, the directories that it must not import. */
 const FORBIDDEN_IMPORTS = {
   'src/core': ['app', 'src/application', 'src/features', 'src/infrastructure', 'src/shared'],
   'src/infrastructure': ['app', 'src/application', 'src/features', 'src/shared'],
