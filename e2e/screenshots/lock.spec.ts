@@ -111,3 +111,18 @@ test('the busy states', async ({ page, preview, captureScreenshot }) => {
   await submitPassword(page, sampleLock.password);
   await captureScreenshot('lock-unlock-busy');
 });
+
+test('the slow unlock of Expo Go', async ({ page, preview, captureScreenshot }) => {
+  await preview.open('/', { journal: 'sample', keyDerivation: 'javascript' });
+  await page
+    .getByRole('button', { name: /^Protected entry/ })
+    .first()
+    .click();
+  // @noble awaits this function between slices of work. Its progress is a time estimate.
+  await page.evaluate(() => {
+    Object.assign(globalThis, { scheduler: { yield: () => new Promise(() => undefined) } });
+  });
+  await submitPassword(page, sampleLock.password);
+  await expect(page.getByRole('progressbar', { name: 'Checking your password' })).toBeVisible();
+  await captureScreenshot('lock-unlock-progress');
+});
