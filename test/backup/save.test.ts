@@ -115,6 +115,7 @@ describe('a backup that does not finish leaves only the earlier backup', () => {
     expect(storage.files).toEqual(earlierFiles);
   });
 
+  // The last value fails after the final photo has been handed to the packer.
   test.each([0, 5e6, 12.58e6])('when the destination is full after %d bytes', async (byteCount) => {
     const { journal, storage, earlierFiles } = await createPhoneWithEarlierBackup();
     storage.availableByteCount = byteCount;

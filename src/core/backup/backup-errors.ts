@@ -48,7 +48,6 @@ function formatPaths(paths: readonly string[]): string {
   return (otherCount > 0 ? [...namedPaths, `and ${otherCount} more`] : namedPaths).join('\n');
 }
 
-/** `message` names no path, because a path can contain a title. */
 export class ChecksumMismatchError extends JournalError {
   constructor(paths: readonly string[]) {
     super(
