@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { EntrySummary } from '@/core/lists/entry-list-repository';
+import type { MatchRange } from '@/core/search/match-ranges';
 import { Card } from '@/shared/components/card';
 import { CategoryChip } from '@/shared/components/category-chip';
 import { MOOD_LABELS, UNCATEGORIZED_LABEL } from '@/shared/components/entry-labels';
@@ -16,15 +17,15 @@ import { SPACING } from '@/shared/theme/tokens';
 
 import { getCardText, PROTECTED_HEADING } from './card-text';
 import { EntryThumbnail } from './entry-thumbnail';
-import { HighlightedText, type HighlightRange } from './highlighted-text';
+import { HighlightedText } from './highlighted-text';
 import { useOpenEntry } from './use-open-entry';
 
 interface EntryCardProps {
   readonly summary: EntrySummary;
-  readonly titleRanges?: readonly HighlightRange[];
+  readonly titleRanges?: readonly MatchRange[];
   /** Replaces the start of the entry's text. */
   readonly excerpt?: string;
-  readonly excerptRanges?: readonly HighlightRange[];
+  readonly excerptRanges?: readonly MatchRange[];
   readonly isCategoryMatch?: boolean;
   /** A row below the content. It is outside the pressable area, so it can hold a control. */
   readonly footer?: ReactNode;

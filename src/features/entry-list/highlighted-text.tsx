@@ -1,21 +1,16 @@
 import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 
+import type { MatchRange } from '@/core/search/match-ranges';
 import { Text } from '@/shared/components/text';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
 
 import { isRightToLeft } from './card-text';
 
-/** UTF-16 indexes; `end` is exclusive. */
-export interface HighlightRange {
-  readonly start: number;
-  readonly end: number;
-}
-
 interface HighlightedTextProps extends Omit<ComponentProps<typeof Text>, 'children' | 'style'> {
   readonly text: string;
   /** Sorted, and not overlapping. */
-  readonly ranges?: readonly HighlightRange[];
+  readonly ranges?: readonly MatchRange[];
 }
 
 /** Text that the user wrote, aligned by its own direction. */
