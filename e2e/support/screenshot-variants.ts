@@ -6,11 +6,19 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const MAX_CAPTURE_COUNT = 5;
 const SETTLE_FRAME_COUNT = 8;
 
-/** The larger phone is last, so that a test continues at the size that it started with. */
-const PHONES = [
-  { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 16 } },
-  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-];
+export const PHONES = {
+  small: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 16 } },
+  medium: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
+};
+
+type Phone = (typeof PHONES)[keyof typeof PHONES];
+
+/** The safe-area insets last as long as `session`. */
+export async function emulatePhone(page: Page, session: CDPSession, phone: Phone): Promise<void> {
+  await page.setViewportSize(phone.viewport);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+}
 
 async function waitForRendering(page: Page): Promise<void> {
   await page.waitForFunction(() =>
@@ -26,7 +34,7 @@ async function waitForRendering(page: Page): Promise<void> {
 }
 
 /** Captures until two pictures in a row are equal. A looping animation ends at the attempt limit. */
-async function captureStableScreenshot(page: Page, fileName: string): Promise<void> {
+export async function captureStableScreenshot(page: Page, fileName: string): Promise<void> {
   let previousPicture: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_CAPTURE_COUNT; attempt += 1) {
     await waitForRendering(page);
@@ -42,12 +50,12 @@ export async function captureScreenshotVariants(
   session: CDPSession,
   name: string,
 ): Promise<void> {
-  for (const { viewport, insets } of PHONES) {
-    await page.setViewportSize(viewport);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // The medium phone is last, so that a test continues at the size that it started with.
+  for (const phone of [PHONES.small, PHONES.medium]) {
+    await emulatePhone(page, session, phone);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await captureStableScreenshot(page, `${name}-${colorScheme}-${viewport.width}.png`);
+      await captureStableScreenshot(page, `${name}-${colorScheme}-${phone.viewport.width}.png`);
     }
   }
 }

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/shared/components/empty-state';
 import { Screen, ScreenScrollView } from '@/shared/components/screen';
 import { StackHeader } from '@/shared/components/stack-header';
+import { navigateHome } from '@/shared/navigation';
 
 export function NotFoundScreen(): ReactElement {
   return (
@@ -15,7 +15,7 @@ export function NotFoundScreen(): ReactElement {
           icon="search_off"
           title="Page not found"
           message="This link doesn’t lead anywhere."
-          action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
+          action={{ label: 'Go to Home', onPress: navigateHome }}
         />
       </ScreenScrollView>
     </Screen>

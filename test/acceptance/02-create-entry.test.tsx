@@ -2,7 +2,8 @@ import { renderApp } from '../support/render-app';
 
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, saveEntry } from '../support/editor-driver';
+import { saveEntry } from '../support/editor-driver';
+import { pressButton } from '../support/screen-steps';
 
 it('lists a new entry on Home and marks its day in Calendar', async () => {
   const app = await renderApp();

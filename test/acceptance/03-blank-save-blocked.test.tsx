@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { BLANK_ENTRY_MESSAGE } from '@/core/entries/entry-content';
 
-import { pressButton } from '../support/editor-driver';
+import { pressButton } from '../support/screen-steps';
 
 it('refuses to save a blank entry and says why', async () => {
   const app = await renderApp();

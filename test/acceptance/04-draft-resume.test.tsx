@@ -2,7 +2,7 @@ import { renderApp } from '../support/render-app';
 
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../support/editor-driver';
+import { pressButton } from '../support/screen-steps';
 
 it('keeps a left entry in Drafts until it is saved, and then shows it on Home', async () => {
   const app = await renderApp();

@@ -7,7 +7,8 @@ import { getCenter } from '@/core/canvas/geometry';
 import { buildLine } from '../support/canvas-builders';
 import { openCanvas, touchPage, typeTextAt } from '../support/canvas-driver';
 import { createDragFrames, createPinchFrames } from '../support/canvas-touch';
-import { loadLatestDraft, pressButton, saveEntry } from '../support/editor-driver';
+import { loadLatestDraft, saveEntry } from '../support/editor-driver';
+import { pressButton } from '../support/screen-steps';
 
 test('a text box keeps its position, size and 45° rotation when the entry is reopened', async () => {
   const app = await renderApp({ url: '/editor/new' });

@@ -2,8 +2,9 @@ import { renderApp, restartApp } from '../support/render-app';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { chooseOption, dragPage, openCanvas } from '../support/canvas-driver';
-import { fillField, pressButton, saveEntry } from '../support/editor-driver';
+import { dragPage, openCanvas } from '../support/canvas-driver';
+import { fillField, saveEntry } from '../support/editor-driver';
+import { chooseOption, pressButton } from '../support/screen-steps';
 
 test('pages show in their new order with their paper colours', async () => {
   const app = await renderApp({ url: '/editor/new' });

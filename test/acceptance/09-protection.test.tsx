@@ -4,8 +4,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { ICON_GLYPHS } from '@/shared/components/icon-glyphs';
 
-import { fillNewPassword, pressButton } from '../support/lock-steps';
+import { fillNewPassword } from '../support/lock-steps';
 import { createMarker, findPlaintextFields } from '../support/plaintext-scan';
+import { pressButton } from '../support/screen-steps';
 
 test('a protected entry is absent from storage and shows on Home as "Protected entry"', async () => {
   const app = await renderApp();

@@ -5,11 +5,11 @@ import { screen } from '@testing-library/react-native';
 import {
   createProtectedDevice,
   findPasswordField,
-  pressButton,
   PROTECTED_TITLE,
   submitPassword,
   submitWrongPasswords,
 } from '../support/lock-steps';
+import { pressButton } from '../support/screen-steps';
 
 test('five wrong passwords disable input for 30 s, and then the correct one opens the entry', async () => {
   const { device } = await createProtectedDevice();

@@ -2,7 +2,8 @@ import { renderApp } from '../support/render-app';
 
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, saveEntry } from '../support/editor-driver';
+import { saveEntry } from '../support/editor-driver';
+import { pressButton } from '../support/screen-steps';
 
 it('shows the settings hint when photo access is denied, and keeps the editor working', async () => {
   const app = await renderApp({ url: '/editor/new' });

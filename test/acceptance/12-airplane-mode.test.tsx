@@ -4,8 +4,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { openCanvas, typeTextAt } from '../support/canvas-driver';
-import { addPhotos, fillField, pressButton } from '../support/editor-driver';
+import { addPhotos, fillField } from '../support/editor-driver';
 import { fillNewPassword, leaveAndReturn, submitPassword } from '../support/lock-steps';
+import { pressButton } from '../support/screen-steps';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 

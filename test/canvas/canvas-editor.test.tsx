@@ -1,7 +1,8 @@
 import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureHandlerRootView, type PanGesture } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import type { EditorSession } from '@/core/editor/editor-types';
@@ -152,4 +153,28 @@ test('the page strip rasterizes only the thumbnails near its visible part', asyn
   await renderThumbnails();
 
   expect(surfaceSpy).toHaveBeenCalledTimes(5);
+});
+
+// Jest runs no native gesture recognizer, so these tests read the configuration that it receives.
+describe('native gesture configuration', () => {
+  const getGestureConfig = (testId: string) => (getByGestureTestId(testId) as PanGesture).config;
+
+  test('a thumbnail in a strip that does not scroll has no long-press timer', async () => {
+    const journal = await openJournal();
+    await renderEditor(journal, await openTestEditor(journal));
+
+    await layOutView('page-strip', { width: SLOT_WIDTH, height: SLOT_HEIGHT });
+
+    expect(getGestureConfig('page-drag-0').activateAfterLongPress).toBeUndefined();
+  });
+
+  test('the page takes no touches while a text box is being edited', async () => {
+    const journal = await openJournal();
+    await renderEditor(journal, await openTestEditor(journal));
+    await fireEvent.press(screen.getByRole('button', { name: 'Text' }));
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Add text' }));
+
+    expect(getGestureConfig('canvas-gesture').enabled).toBe(false);
+  });
 });

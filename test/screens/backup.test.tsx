@@ -12,9 +12,9 @@ import {
   findPasswordField,
   leaveAndReturn,
   PATTERN_SECRET,
-  pressButton,
   submitPassword,
 } from '../support/lock-steps';
+import { pressButton } from '../support/screen-steps';
 import { createTestDevice } from '../support/test-device';
 
 const findHeading = (name: string | RegExp) => screen.findByRole('heading', { name });

@@ -12,7 +12,8 @@ import {
   touchPage,
   typeTextAt,
 } from '../support/canvas-driver';
-import { loadLatestDraft, pressButton, saveEntry } from '../support/editor-driver';
+import { loadLatestDraft, saveEntry } from '../support/editor-driver';
+import { pressButton } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 async function renderNewCanvas() {

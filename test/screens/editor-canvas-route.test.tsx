@@ -2,7 +2,8 @@ import { renderApp } from '../support/render-app';
 
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, saveEntry } from '../support/editor-driver';
+import { fillField, saveEntry } from '../support/editor-driver';
+import { pressButton } from '../support/screen-steps';
 
 it('keeps the form’s values while the canvas is open', async () => {
   const app = await renderApp({ url: '/editor/new?date=2026-08-12' });

@@ -4,14 +4,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { saveTestDraft, saveTestEntry } from '../support/builders';
-import {
-  chooseMenuAction,
-  fillField,
-  loadLatestDraft,
-  pressButton,
-  saveEntry,
-  waitForPathname,
-} from '../support/editor-driver';
+import { chooseMenuAction, fillField, loadLatestDraft, saveEntry } from '../support/editor-driver';
+import { pressButton, waitForPathname } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 const AUTOSAVE_DELAY_MS = 2000;

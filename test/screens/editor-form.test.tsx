@@ -6,7 +6,8 @@ import { router } from 'expo-router';
 import { BLANK_ENTRY_MESSAGE } from '@/core/entries/entry-content';
 
 import { saveTestEntry } from '../support/builders';
-import { fillField, pressButton, saveEntry } from '../support/editor-driver';
+import { fillField, saveEntry } from '../support/editor-driver';
+import { pressButton } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 const openNewEntry = () => renderApp({ url: '/editor/new' });

@@ -7,14 +7,8 @@ import { CanvasCard } from '@/features/entry-editor/attachments/canvas-card';
 import { PhotoTile } from '@/features/entry-editor/attachments/photo-tile';
 
 import { createTextPage, openTestEditor, saveTestEntry } from '../support/builders';
-import {
-  addPhotos,
-  chooseMenuAction,
-  fillField,
-  pressButton,
-  saveEntry,
-  waitForPathname,
-} from '../support/editor-driver';
+import { addPhotos, chooseMenuAction, fillField, saveEntry } from '../support/editor-driver';
+import { pressButton, waitForPathname } from '../support/screen-steps';
 import { createTestDevice, type TestDevice } from '../support/test-device';
 import { createTestJournal } from '../support/test-journal';
 

@@ -4,14 +4,9 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createUnlockedJournal, saveTestEntry, TEST_SECRET } from '../support/builders';
-import {
-  addPhotos,
-  fillField,
-  pressButton,
-  saveEntry,
-  waitForPathname,
-} from '../support/editor-driver';
+import { addPhotos, fillField, saveEntry } from '../support/editor-driver';
 import { fillNewPassword, submitPassword } from '../support/lock-steps';
+import { pressButton, waitForPathname } from '../support/screen-steps';
 
 async function linkToProtectedEntry(routeSuffix = '') {
   const { journal, device } = await createUnlockedJournal();

@@ -8,13 +8,9 @@ import {
   saveTestEntry,
   type TestEntryValues,
 } from '../support/builders';
-import {
-  chooseMenuAction,
-  fillField,
-  pressButton,
-  waitForPathname,
-} from '../support/editor-driver';
+import { chooseMenuAction, fillField } from '../support/editor-driver';
 import { submitPassword } from '../support/lock-steps';
+import { pressButton, waitForPathname } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 async function openEntry(values: TestEntryValues = {}) {

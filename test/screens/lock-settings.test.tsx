@@ -10,11 +10,11 @@ import {
   findPasswordField,
   leaveAndReturn,
   PATTERN_SECRET,
-  pressButton,
   PROTECTED_TITLE,
   queryUnlockPrompt,
   submitPassword,
 } from '../support/lock-steps';
+import { pressButton } from '../support/screen-steps';
 import { launchJournal } from '../support/test-journal';
 
 async function drawNewPattern(app: RenderedApp, pattern: string, confirmation = pattern) {

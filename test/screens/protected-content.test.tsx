@@ -7,12 +7,12 @@ import { createTextPage, createUnlockedJournal, saveTestEntry } from '../support
 import {
   createProtectedDevice,
   leaveAndReturn,
-  pressButton,
   PROTECTED_TITLE,
   queryUnlockPrompt,
   submitPassword,
 } from '../support/lock-steps';
 import { createMarkedValues, findPlaintextFields } from '../support/plaintext-scan';
+import { pressButton } from '../support/screen-steps';
 import type { TestDeviceOptions } from '../support/test-device';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };

@@ -12,13 +12,13 @@ import {
   findPasswordField,
   leaveAndReturn,
   PATTERN_SECRET,
-  pressButton,
   PROTECTED_TITLE,
   queryUnlockPrompt,
   submitPassword,
   submitWrongPasswords,
 } from '../support/lock-steps';
 import { nodeCrypto } from '../support/node-crypto';
+import { pressButton } from '../support/screen-steps';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -11,8 +11,8 @@ import {
   type TouchEvent,
   type TouchFrame,
 } from './canvas-touch';
-import { pressButton } from './editor-driver';
 import type { RenderedApp } from './render-app';
+import { pressButton } from './screen-steps';
 
 const FRAME_DURATION_MS = 17;
 const TOUCH_CALLBACKS = {
@@ -47,10 +47,6 @@ export async function sendTouchEvents(
 
 export function touchPage(app: RenderedApp, frames: readonly TouchFrame[]): Promise<void> {
   return sendTouchEvents(app, createTouchEvents(frames));
-}
-
-export async function chooseOption(app: RenderedApp, name: string): Promise<void> {
-  await app.user.press(await screen.findByRole('radio', { name }));
 }
 
 /** Leaves the box open for editing. */

@@ -1,12 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { RenderedApp } from './render-app';
+import { pressButton } from './screen-steps';
 
 type FieldName = 'Title' | 'Tags' | 'Body';
-
-export async function pressButton(app: RenderedApp, name: string | RegExp): Promise<void> {
-  await app.user.press(await screen.findByRole('button', { name }));
-}
 
 /** Replaces the field's text in one change, as a paste does. */
 export async function fillField(name: FieldName, text: string): Promise<void> {
@@ -36,8 +33,4 @@ export async function saveEntry(app: RenderedApp) {
 export async function loadLatestDraft(app: RenderedApp) {
   const [summary] = (await app.journal.lists.listDrafts(null)).summaries;
   return app.journal.entries.loadEntry(summary!.id);
-}
-
-export async function waitForPathname(app: RenderedApp, pathname: string): Promise<void> {
-  await waitFor(() => expect(app.getPathname()).toBe(pathname));
 }

@@ -8,6 +8,7 @@ import { getDotCenter } from '@/core/lock/pattern';
 
 import { saveTestEntry, TEST_SECRET, type TestEntryValues } from './builders';
 import type { RenderedApp } from './render-app';
+import { pressButton } from './screen-steps';
 import type { TestDeviceOptions } from './test-device';
 import { createTestJournal } from './test-journal';
 
@@ -25,10 +26,6 @@ export async function createProtectedDevice(options: ProtectedDeviceOptions = {}
   await journal.lock.setUpLock(options.secret ?? TEST_SECRET);
   const values = { title: PROTECTED_TITLE, ...options.entryValues, isProtected: true };
   return { journal, device, entryId: await saveTestEntry(journal, values) };
-}
-
-export async function pressButton(app: RenderedApp, name: string | RegExp): Promise<void> {
-  await app.user.press(await screen.findByRole('button', { name }));
 }
 
 export function findPasswordField() {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import type { RestoreSummary, SaveSummary } from '@/core/backup/backup-types';
 import { Button } from '@/shared/components/button';
 import { Text } from '@/shared/components/text';
 import { formatByteCount, formatNumber } from '@/shared/format/numbers';
+import { navigateHome } from '@/shared/navigation';
 import { Dialog } from '@/shared/overlay/dialog';
 import { SPACING } from '@/shared/theme/tokens';
 
@@ -59,7 +59,7 @@ export function RestoreSummaryDialog({
 
   function goToHome(): void {
     dialogProps.onClose();
-    router.dismissTo('/');
+    navigateHome();
   }
 
   return (

@@ -11,7 +11,6 @@ import { Text } from '@/shared/components/text';
 import { formatDate } from '@/shared/format/dates';
 import { Sheet } from '@/shared/overlay/sheet';
 import { SPACING } from '@/shared/theme/tokens';
-import { COMPACT_MAX_FONT_SCALE } from '@/shared/theme/typography';
 
 interface CalendarHeaderProps {
   readonly month: YearMonth;
@@ -33,13 +32,7 @@ export function CalendarHeader({ month, onSelectMonth }: CalendarHeaderProps): R
       onPress={() => setIsPickerOpen(true)}
       style={styles.monthButton}
     >
-      <Text
-        variant="screenTitle"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        style={styles.monthName}
-      >
+      <Text variant="screenTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.monthName}>
         {formatDate(firstDate, 'month')}
       </Text>
       <Icon name="expand_more" />

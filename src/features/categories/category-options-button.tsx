@@ -40,6 +40,7 @@ export function CategoryOptionsButton({
       title: `Delete “${category.name}”?`,
       message: getDeleteMessage(entryCount),
       confirmLabel: 'Delete',
+      icon: 'delete',
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Category } from '@/core/categories/category-types';
@@ -17,7 +17,6 @@ interface CategoryRowProps {
 }
 
 export function CategoryRow({ category, entryCount }: CategoryRowProps): ReactElement {
-  const router = useRouter();
   const name = category?.name ?? UNCATEGORIZED_LABEL;
   const routeId = category?.id ?? UNCATEGORIZED_ROUTE_ID;
   return (
@@ -30,7 +29,7 @@ export function CategoryRow({ category, entryCount }: CategoryRowProps): ReactEl
       trailing={
         category ? <CategoryOptionsButton category={category} entryCount={entryCount} /> : undefined
       }
-      onPress={() => router.push(`/category/${routeId}`)}
+      onPress={() => router.navigate(`/category/${routeId}`)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { EmptyState } from '@/shared/components/empty-state';
 import { ErrorState } from '@/shared/components/error-state';
 import { Screen, ScreenScrollView } from '@/shared/components/screen';
 import { StackHeader } from '@/shared/components/stack-header';
-import { useGoBack } from '@/shared/hooks/use-go-back';
+import { goBack } from '@/shared/navigation';
 import { useCategories } from '@/shared/queries/category-queries';
 
 import { CategoryEntryList } from './category-entry-list';
@@ -13,7 +13,6 @@ import { CategoryListSkeleton } from './category-list-skeleton';
 import { UNCATEGORIZED_ROUTE_ID } from './category-route';
 
 function CategoryContent({ routeId }: { readonly routeId: string }): ReactElement {
-  const goBack = useGoBack();
   const { data: categories, error, refetch } = useCategories();
 
   if (routeId === UNCATEGORIZED_ROUTE_ID) return <CategoryEntryList category={null} />;

@@ -10,6 +10,15 @@ export function useDraftCount(): UseQueryResult<number> {
   return useQuery({ queryKey: ['drafts', 'count'], queryFn: () => lists.countDrafts() });
 }
 
+export function useHasDraft(entryId: string): boolean {
+  const { lists } = useJournal();
+  const query = useQuery({
+    queryKey: ['drafts', 'ofEntry', entryId],
+    queryFn: () => lists.hasDraft(entryId),
+  });
+  return query.data ?? false;
+}
+
 export function useDraftList(): PagedSummaries {
   const { lists } = useJournal();
   return usePagedSummaries({

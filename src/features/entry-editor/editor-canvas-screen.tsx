@@ -32,8 +32,8 @@ export function EditorCanvasScreen(): ReactElement {
         message={PHOTO_PERMISSION_HINT}
         icon="photo_library"
       >
-        <Button label="Open settings" variant="primary" onPress={photoImport.openSettings} />
         <Button label="Not now" variant="secondary" onPress={photoImport.hidePermissionHint} />
+        <Button label="Open settings" variant="primary" onPress={photoImport.openSettings} />
       </Dialog>
     </LockGate>
   );

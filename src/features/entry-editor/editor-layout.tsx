@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { formatLocalDate } from '@/core/local-date';
 import { EntryLoadFailure } from '@/features/entry-view/entry-load-failure';
 import { EntrySkeleton } from '@/features/entry-view/entry-skeleton';
-import { navigateHome } from '@/features/entry-view/navigate-home';
 import { LockedPlaceholder } from '@/features/lock/locked-placeholder';
 import { usePlatform } from '@/shared/contexts/platform-context';
+import { navigateHome } from '@/shared/navigation';
 
 import { parseEditorRoute } from './editor-route';
 import { EditorStack } from './editor-stack';

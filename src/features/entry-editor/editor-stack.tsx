@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import type { EditorSession } from '@/core/editor/editor-types';
 import { useProtectedScreen } from '@/features/lock/use-protected-screen';
-import { useGoBack } from '@/shared/hooks/use-go-back';
+import { goBack } from '@/shared/navigation';
 
 import { EditorContext } from './editor-context';
 import type { EditorRoute } from './editor-route';
@@ -18,7 +18,6 @@ interface EditorStackProps {
 }
 
 export function EditorStack({ route, session }: EditorStackProps): ReactElement {
-  const goBack = useGoBack();
   const photoImport = usePhotoImport(session);
   const isEncrypted = useSessionState(session, (state) => state.isEncrypted);
   useProtectedScreen(isEncrypted);
@@ -28,7 +27,7 @@ export function EditorStack({ route, session }: EditorStackProps): ReactElement 
   useFocusEffect(
     useCallback(() => {
       if (session.getState().isClosed) goBack();
-    }, [session, goBack]),
+    }, [session]),
   );
 
   function openCanvas(): void {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { navigateHome } from '@/features/entry-view/navigate-home';
 import { LockedPlaceholder } from '@/features/lock/locked-placeholder';
 import { useLockState } from '@/features/lock/use-lock-state';
+import { navigateHome } from '@/shared/navigation';
 
 import { useEditor } from './editor-context';
 import { useSessionState } from './use-session-state';

@@ -1,17 +1,24 @@
 import { usePreventRemove } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { EditorSession } from '@/core/editor/editor-types';
 import { getUserMessage } from '@/core/errors';
-import { chooseOption, confirmAction } from '@/shared/feedback/feedback';
+import { chooseOption, confirmAction, showToast } from '@/shared/feedback/feedback';
 import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
 
 import { discardDraft } from './discard-draft';
 import { useSessionState } from './use-session-state';
 
+/** The screen beneath the editor usually shows no drafts, so this says where the content is. */
+function reportKeptDraft(session: EditorSession): void {
+  if (session.getState().draftStatus.type === 'saved') showToast('Kept in Drafts');
+}
+
 /** Resolves to false if the write failed and the user chose to keep editing. */
 async function closeOrDiscard(session: EditorSession): Promise<boolean> {
   try {
     await session.close();
+    reportKeptDraft(session);
     return true;
   } catch (error) {
     const choice = await chooseOption({
@@ -42,7 +49,7 @@ function confirmStoppingImport(): Promise<boolean> {
   });
 }
 
-/** Holds back Back, the iOS swipe and any other navigation until the draft is written. */
+/** Defers the Back button, the iOS swipe and any other navigation until the draft is written. */
 export function useLeaveGuard(session: EditorSession, isImportingPhotos: boolean): void {
   const isClosed = useSessionState(session, (state) => state.isClosed);
   const hasUnwrittenChanges = useSessionState(
@@ -51,6 +58,14 @@ export function useLeaveGuard(session: EditorSession, isImportingPhotos: boolean
   );
   const { runTask } = useExclusiveTask();
   const isGuarded = (hasUnwrittenChanges || isImportingPhotos) && !isClosed;
+
+  // A draft that is already written needs no guard, and its session is still open on unmount.
+  useEffect(
+    () => () => {
+      if (!session.getState().isClosed) reportKeptDraft(session);
+    },
+    [session],
+  );
 
   usePreventRemove(isGuarded, ({ repeat }) => {
     void runTask(async () => {

@@ -28,12 +28,3 @@ export function getCardText(summary: EntrySummary): CardText {
     excerpt: '',
   };
 }
-
-const FIRST_LETTER = /\p{L}/u;
-/** The Hebrew to Arabic Extended blocks, and their presentation forms. */
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
-
-/** The first letter decides, as in the Unicode bidirectional algorithm. */
-export function isRightToLeft(text: string): boolean {
-  return RIGHT_TO_LEFT_LETTER.test(FIRST_LETTER.exec(text)?.[0] ?? '');
-}

@@ -3,9 +3,8 @@ import { Text as NativeText } from 'react-native';
 
 import type { MatchRange } from '@/core/search/match-ranges';
 import { Text } from '@/shared/components/text';
+import { getDirectionStyle } from '@/shared/format/text-direction';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
-
-import { isRightToLeft } from './card-text';
 
 interface HighlightedTextProps extends Omit<ComponentProps<typeof Text>, 'children' | 'style'> {
   readonly text: string;
@@ -21,7 +20,7 @@ export function HighlightedText({
 }: HighlightedTextProps): ReactElement {
   const styles = useStyles();
   return (
-    <Text style={isRightToLeft(text) && styles.rightToLeft} {...textProps}>
+    <Text style={getDirectionStyle(text)} {...textProps}>
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
           {text.slice(ranges[index - 1]?.end ?? 0, start)}
@@ -36,6 +35,5 @@ export function HighlightedText({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
   highlight: { backgroundColor: colors.secondaryContainer },
 }));

@@ -9,6 +9,12 @@ describe('splitBodyIntoBlocks', () => {
     expect(splitBodyIntoBlocks('One\n\nTwo')).toEqual(['One\n\nTwo']);
   });
 
+  it('starts a block where the writing direction changes', () => {
+    const blocks = splitBodyIntoBlocks('2027\nיום בים\n12:30\nThen home.');
+
+    expect(blocks).toEqual(['2027\nיום בים\n12:30', 'Then home.']);
+  });
+
   it('splits at line breaks and keeps the blank lines', () => {
     const body = 'A line of the journal.\n\n'.repeat(1000).trimEnd();
 

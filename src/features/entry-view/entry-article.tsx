@@ -7,6 +7,7 @@ import type { Entry, EntryContent } from '@/core/entries/entry-types';
 import { CanvasPager } from '@/features/canvas/canvas-pager';
 import { PhotoMosaic } from '@/features/photos/photo-mosaic';
 import { Text } from '@/shared/components/text';
+import { getDirectionStyle } from '@/shared/format/text-direction';
 import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
 
 import { splitBodyIntoBlocks } from './body-blocks';
@@ -34,7 +35,7 @@ export function EntryArticle({ entry }: { readonly entry: Entry }): ReactElement
 
 function renderBodyBlock({ item }: { item: string }): ReactElement {
   return (
-    <Text variant="body" selectable>
+    <Text variant="body" selectable style={getDirectionStyle(item)}>
       {item}
     </Text>
   );

@@ -3,28 +3,34 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Entry } from '@/core/entries/entry-types';
 import { isBlank } from '@/core/text/text-input';
+import { DraftLink } from '@/features/drafts/draft-link';
+import { useHasDraft } from '@/features/drafts/draft-queries';
 import { CategoryChip } from '@/shared/components/category-chip';
 import { MOOD_LABELS, WEATHER_ICONS, WEATHER_LABELS } from '@/shared/components/entry-labels';
 import { Icon } from '@/shared/components/icon';
 import { MoodIcon } from '@/shared/components/mood-icon';
 import { Overline, Text } from '@/shared/components/text';
 import { formatDate } from '@/shared/format/dates';
+import { getDirectionStyle } from '@/shared/format/text-direction';
 import { useCategories } from '@/shared/queries/category-queries';
 import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
 
-import { DraftHint } from './draft-hint';
-
 export function EntryHeading({ entry }: { readonly entry: Entry }): ReactElement {
   const { title, entryDate, mood, weather, categoryId } = entry.content;
+  const hasDraft = useHasDraft(entry.id);
   const { data: categories } = useCategories();
   const category = categories?.find(({ id }) => id === categoryId) ?? null;
 
   return (
     <View style={styles.heading}>
-      <DraftHint entryId={entry.id} />
+      {hasDraft && (
+        <View style={styles.draftLink}>
+          <DraftLink label="Continue your unsaved changes" href={`/editor/${entry.id}`} />
+        </View>
+      )}
       <Overline>{formatDate(entryDate, 'full')}</Overline>
       {!isBlank(title) && (
-        <Text role="heading" variant="entryTitle" selectable>
+        <Text role="heading" variant="entryTitle" selectable style={getDirectionStyle(title)}>
           {title}
         </Text>
       )}
@@ -56,6 +62,7 @@ function Detail({ icon, label }: DetailProps): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.sm, paddingTop: SCREEN_PADDING, paddingBottom: SPACING.md },
+  draftLink: { marginBottom: SPACING.md },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

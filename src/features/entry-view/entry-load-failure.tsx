@@ -7,9 +7,8 @@ import { EmptyState } from '@/shared/components/empty-state';
 import { ErrorState } from '@/shared/components/error-state';
 import { Screen } from '@/shared/components/screen';
 import { StackHeader } from '@/shared/components/stack-header';
+import { navigateHome } from '@/shared/navigation';
 import { SPACING } from '@/shared/theme/tokens';
-
-import { navigateHome } from './navigate-home';
 
 interface EntryLoadFailureProps {
   readonly error: unknown;

@@ -5,12 +5,12 @@ import type { Entry } from '@/core/entries/entry-types';
 import { LockedPlaceholder } from '@/features/lock/locked-placeholder';
 import { useProtectedScreen } from '@/features/lock/use-protected-screen';
 import { Screen } from '@/shared/components/screen';
+import { navigateHome } from '@/shared/navigation';
 
 import { EntryArticle } from './entry-article';
 import { EntryLoadFailure } from './entry-load-failure';
 import { EntrySkeleton } from './entry-skeleton';
 import { EntryViewHeader } from './entry-view-header';
-import { navigateHome } from './navigate-home';
 import { useDeleteEntry } from './use-delete-entry';
 import { useEntry } from './use-entry';
 

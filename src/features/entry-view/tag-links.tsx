@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSearchForTag } from '@/features/search/search-for-tag';
+import { searchForTag } from '@/features/search/search-for-tag';
 import { Pressable } from '@/shared/components/pressable';
 import { Text } from '@/shared/components/text';
 import { SPACING } from '@/shared/theme/tokens';
 
 export function TagLinks({ tags }: { readonly tags: readonly string[] }): ReactElement {
-  const searchForTag = useSearchForTag();
   return (
     <View style={styles.row}>
       {tags.map((tag) => (

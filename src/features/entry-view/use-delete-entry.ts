@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useUnlock } from '@/features/lock/use-unlock';
 import { useJournal } from '@/shared/contexts/journal-context';
 import { confirmAction, showError, showToast } from '@/shared/feedback/feedback';
-import { useGoBack } from '@/shared/hooks/use-go-back';
+import { goBack } from '@/shared/navigation';
 
 interface EntryDeletion {
   /** True from the confirmation until the screen closes, unless the deletion fails. */
@@ -15,7 +15,6 @@ interface EntryDeletion {
 export function useDeleteEntry(entryId: string): EntryDeletion {
   const { entries } = useJournal();
   const { runUnlocked } = useUnlock();
-  const goBack = useGoBack();
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function deleteEntry(): Promise<void> {

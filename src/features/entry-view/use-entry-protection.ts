@@ -15,7 +15,7 @@ export function useEntryProtection(entryId: string): EntryProtection {
   async function protectEntry(): Promise<void> {
     if (!(await requestLockKey())) return;
     try {
-      await runWithProgress({ title: 'Protecting this entry' }, () =>
+      await runWithProgress({ title: 'Protecting this entry', icon: 'lock' }, () =>
         entries.protectEntry(entryId),
       );
       playHaptic('success');
@@ -27,7 +27,7 @@ export function useEntryProtection(entryId: string): EntryProtection {
 
   async function unprotectEntry(): Promise<void> {
     try {
-      await runWithProgress({ title: 'Removing protection' }, () =>
+      await runWithProgress({ title: 'Removing protection', icon: 'lock_open' }, () =>
         entries.unprotectEntry(entryId),
       );
       showToast('Protection removed');

@@ -3,6 +3,7 @@ import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { BackupReminder } from '@/features/backup/backup-reminder';
+import { DraftLink } from '@/features/drafts/draft-link';
 import { useDraftCount } from '@/features/drafts/draft-queries';
 import { EntryCard } from '@/features/entry-list/entry-card';
 import { Button } from '@/shared/components/button';
@@ -10,10 +11,10 @@ import { ErrorState } from '@/shared/components/error-state';
 import { Screen, ScreenScrollView } from '@/shared/components/screen';
 import { SectionHeader } from '@/shared/components/section-header';
 import { TabHeader } from '@/shared/components/tab-header';
+import { formatNumber } from '@/shared/format/numbers';
 import { useToday } from '@/shared/hooks/use-today';
 import { SPACING } from '@/shared/theme/tokens';
 
-import { DraftsRow } from './drafts-row';
 import { EmptyJournalCard } from './empty-journal-card';
 import { HomeSkeleton } from './home-skeleton';
 import { OnThisDayCard } from './on-this-day-card';
@@ -50,7 +51,10 @@ function HomeContent(): ReactElement {
   if (!homeQuery.isSuccess || !draftCountQuery.isSuccess) return <HomeSkeleton />;
 
   const { recentEntries, todayEntryCount, onThisDayEntry, onThisDayCount } = homeQuery.data;
-  const draftsRow = draftCountQuery.data > 0 && <DraftsRow draftCount={draftCountQuery.data} />;
+  const draftCount = draftCountQuery.data;
+  const draftsRow = draftCount > 0 && (
+    <DraftLink label={`Drafts (${formatNumber(draftCount)})`} href="/drafts" />
+  );
 
   if (recentEntries.length === 0) {
     return (

@@ -39,20 +39,22 @@ export function TodayCard({ today, entryCount }: TodayCardProps): ReactElement {
           onPress={() => router.navigate('/editor/new')}
           style={styles.mainAction}
         />
-        <IconButton
-          icon="add_photo_alternate"
-          label="Start with photos"
-          variant="tonal"
-          size={48}
-          onPress={() => router.navigate('/editor/new?start=photos')}
-        />
-        <IconButton
-          icon="draw"
-          label="Start with a canvas"
-          variant="tonal"
-          size={48}
-          onPress={() => router.navigate('/editor/new?start=canvas')}
-        />
+        <View style={styles.shortcuts}>
+          <IconButton
+            icon="add_photo_alternate"
+            label="Start with photos"
+            variant="tonal"
+            size={48}
+            onPress={() => router.navigate('/editor/new?start=photos')}
+          />
+          <IconButton
+            icon="draw"
+            label="Start with a canvas"
+            variant="tonal"
+            size={48}
+            onPress={() => router.navigate('/editor/new?start=canvas')}
+          />
+        </View>
       </View>
     </AccentCard>
   );
@@ -67,5 +69,6 @@ const styles = StyleSheet.create({
     gap: 10,
     marginTop: SPACING.sm,
   },
+  shortcuts: { flexDirection: 'row', gap: 10 },
   mainAction: { flexGrow: 1 },
 });

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/shared/components/text';
-
-import { useAnnouncement } from './use-announcement';
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 
 interface BackoffCountdownProps {
   readonly remainingSeconds: number;

@@ -6,6 +6,7 @@ import { getUserMessage } from '@/core/errors';
 import type { SecretKind } from '@/core/lock/lock-types';
 import { Button } from '@/shared/components/button';
 import { ErrorState } from '@/shared/components/error-state';
+import { FieldError } from '@/shared/components/field-error';
 import { Skeleton, SkeletonGroup } from '@/shared/components/skeleton';
 import { Text } from '@/shared/components/text';
 import { TextField } from '@/shared/components/text-field';
@@ -72,11 +73,7 @@ export function ForgottenSecretForm(props: ForgottenSecretFormProps): ReactEleme
           onChangeText={setConfirmation}
         />
       )}
-      {deletion.isError && (
-        <Text role="alert" variant="hint" color="danger">
-          {getUserMessage(deletion.error)}
-        </Text>
-      )}
+      <FieldError message={deletion.error && getUserMessage(deletion.error)} />
       <Button
         label={hasProtectedContent ? 'Delete all protected entries' : 'Remove lock'}
         variant="destructive"

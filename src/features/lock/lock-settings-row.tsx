@@ -18,7 +18,7 @@ export function LockSettingsRow(): ReactElement {
       icon="lock"
       title="Lock"
       subtitle={countsText === null ? KIND_LABELS[kind] : `${KIND_LABELS[kind]} · ${countsText}`}
-      onPress={() => router.push('/lock')}
+      onPress={() => router.navigate('/lock')}
     />
   );
 }

@@ -5,6 +5,7 @@ import type { SecretKind } from '@/core/lock/lock-types';
 import { Pressable } from '@/shared/components/pressable';
 import { ProgressBar } from '@/shared/components/progress-bar';
 import { Text } from '@/shared/components/text';
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { SPACING } from '@/shared/theme/tokens';
 
 import { BackoffCountdown } from './backoff-countdown';
@@ -12,7 +13,6 @@ import { LockHeading } from './lock-heading';
 import { PasswordPrompt } from './password-prompt';
 import { PatternInput } from './pattern/pattern-input';
 import type { UnlockRequest } from './unlock-request-store';
-import { useAnnouncement } from './use-announcement';
 import { useBackoffSeconds } from './use-backoff-seconds';
 import { useSecretCheck } from './use-secret-check';
 
@@ -37,7 +37,8 @@ export function SecretPrompt(props: SecretPromptProps): ReactElement {
   const isBackoffShown = backoffSeconds > 0 && !check.isChecking;
   const errorMessage = isBackoffShown ? null : check.errorMessage;
   const isPattern = secretKind === 'pattern';
-  useAnnouncement(errorMessage);
+  // The password field announces its own error.
+  useAnnouncement(isPattern ? errorMessage : null);
 
   async function submitSecret(value: string): Promise<boolean> {
     const isAccepted = await check.checkSecret({ kind: secretKind, value });

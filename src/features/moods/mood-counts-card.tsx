@@ -9,6 +9,7 @@ import { Text } from '@/shared/components/text';
 import { formatCount, formatNumber } from '@/shared/format/numbers';
 import { useTheme } from '@/shared/theme/theme-provider';
 import { RADII, SPACING } from '@/shared/theme/tokens';
+import { getMaxFontScale } from '@/shared/theme/typography';
 
 const MOODS_DESCENDING = [...MOODS].reverse();
 const BAR_HEIGHT = 10;
@@ -22,7 +23,7 @@ interface MoodCountsCardProps {
 export function MoodCountsCard({ countByMood }: MoodCountsCardProps): ReactElement {
   const { colors, moodColors } = useTheme();
   // The bars share a baseline only if every label has the same width, at any text size.
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('control'));
   const maxCount = Math.max(1, ...Object.values(countByMood));
 
   return (
@@ -39,7 +40,7 @@ export function MoodCountsCard({ countByMood }: MoodCountsCardProps): ReactEleme
             style={styles.row}
           >
             <MoodIcon mood={mood} />
-            <Text style={{ width: LABEL_WIDTH * fontScale }}>{MOOD_LABELS[mood]}</Text>
+            <Text style={{ minWidth: LABEL_WIDTH * fontScale }}>{MOOD_LABELS[mood]}</Text>
             <View style={styles.track}>
               <View
                 style={[styles.bar, { width: `${(100 * count) / maxCount}%`, backgroundColor }]}

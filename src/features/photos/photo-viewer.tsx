@@ -36,7 +36,13 @@ export function PhotoViewer({
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label="Photos" style={styles.viewer}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label="Photos"
+        onAccessibilityEscape={onClose}
+        style={styles.viewer}
+      >
         <StatusBar style="light" />
         <Pager
           pageIndex={photoIndex}

@@ -7,7 +7,7 @@ import { BARE_INPUT_STYLE } from '@/shared/components/text-field';
 import { useTheme } from '@/shared/theme/theme-provider';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/shared/theme/tokens';
-import { TEXT_VARIANTS } from '@/shared/theme/typography';
+import { COMPACT_MAX_FONT_SCALE, TEXT_VARIANTS } from '@/shared/theme/typography';
 
 interface SearchFieldProps {
   readonly text: string;
@@ -36,9 +36,10 @@ export function SearchField({ text, placeholder, onChangeText }: SearchFieldProp
         role="searchbox"
         aria-label="Search"
         value={text}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         placeholder={placeholder}
         placeholderTextColor={colors.textTertiary}
-        selectionColor={colors.accent}
+        cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoComplete="off"

@@ -1,12 +1,9 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 
 import { setTagQuery } from './search-query-store';
 
-/** Returns a function that leaves the current stack screen and searches for `tag`. */
-export function useSearchForTag(): (tag: string) => void {
-  const router = useRouter();
-  return (tag) => {
-    setTagQuery(tag);
-    router.dismissTo('/search');
-  };
+/** Leaves the current stack screen and searches for `tag`. */
+export function searchForTag(tag: string): void {
+  setTagQuery(tag);
+  router.dismissTo('/search');
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLockListener } from '@/features/lock/use-lock-listener';
 import { Chip } from '@/shared/components/chip';
+import { ChipRow } from '@/shared/components/chip-row';
 import { Screen } from '@/shared/components/screen';
 import { TabHeader } from '@/shared/components/tab-header';
 import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
@@ -27,15 +28,17 @@ export function SearchScreen(): ReactElement {
           onChangeText={(text) => updateSearchQuery({ text })}
         />
         <View role="radiogroup" aria-label="Where to search" style={styles.scopes}>
-          {SEARCH_SCOPES.map((scope) => (
-            <Chip
-              key={scope}
-              role="radio"
-              label={SCOPE_TEXTS[scope].label}
-              isSelected={scope === query.scope}
-              onPress={() => updateSearchQuery({ scope })}
-            />
-          ))}
+          <ChipRow>
+            {SEARCH_SCOPES.map((scope) => (
+              <Chip
+                key={scope}
+                role="radio"
+                label={SCOPE_TEXTS[scope].label}
+                isSelected={scope === query.scope}
+                onPress={() => updateSearchQuery({ scope })}
+              />
+            ))}
+          </ChipRow>
         </View>
       </View>
       <SearchResults query={query} />
@@ -45,11 +48,5 @@ export function SearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING },
-  scopes: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginTop: -SPACING.xs,
-    marginBottom: SPACING.sm,
-  },
+  scopes: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
 });

@@ -37,7 +37,7 @@ function LicenseRow({ packageName, license, text }: PackageLicense): ReactElemen
 export function LicensesScreen(): ReactElement {
   return (
     <Screen>
-      <StackHeader title="Open-source licences" />
+      <StackHeader title="Licences" />
       <ScreenScrollView contentContainerStyle={styles.content}>
         <Text variant="excerpt" color="textSecondary">
           Inkfold is built with these projects. Our thanks go to the people who make them.

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BackupSettingsRow } from '@/features/backup/backup-settings-row';
@@ -15,7 +15,6 @@ import { PrivacyCard } from './privacy-card';
 import { StorageUsageRow } from './storage-usage-row';
 
 export function SettingsScreen(): ReactElement {
-  const router = useRouter();
   return (
     <Screen>
       <ScreenScrollView hasBottomInset={false}>
@@ -37,7 +36,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon="description"
             title="Open-source licences"
-            onPress={() => router.push('/licenses')}
+            onPress={() => router.navigate('/licenses')}
           />
         </ListGroup>
       </ScreenScrollView>

@@ -45,6 +45,7 @@ export function DayCell({
     <Pressable
       aria-label={formatDate(date, 'full') + entryCountText}
       aria-selected={isSelected}
+      accessibilityHint={isToday ? 'Today' : undefined}
       onPress={() => onSelect(date)}
       style={[styles.cell, !isInMonth && styles.adjacentMonth, isSelected && styles.selected]}
     >

@@ -6,10 +6,10 @@ import { RADII } from '../theme/tokens';
 import { Icon } from './icon';
 import type { IconName } from './icon-glyphs';
 
-const TONE_COLORS = {
-  accent: { container: 'accentContainer', icon: 'accent' },
-  danger: { container: 'dangerContainer', icon: 'danger' },
-  secondary: { container: 'secondaryContainer', icon: 'onSecondaryContainer' },
+export const TONE_COLORS = {
+  accent: { background: 'accentContainer', foreground: 'accent' },
+  danger: { background: 'dangerContainer', foreground: 'danger' },
+  secondary: { background: 'secondaryContainer', foreground: 'onSecondaryContainer' },
 } as const;
 
 export type Tone = keyof typeof TONE_COLORS;
@@ -22,10 +22,10 @@ interface IconBadgeProps {
 
 export function IconBadge({ icon, size = 38, tone = 'accent' }: IconBadgeProps): ReactElement {
   const { colors } = useTheme();
-  const backgroundColor = colors[TONE_COLORS[tone].container];
+  const backgroundColor = colors[TONE_COLORS[tone].background];
   return (
     <View style={[styles.badge, { width: size, height: size, backgroundColor }]}>
-      <Icon name={icon} size={Math.round(size * 0.52)} color={TONE_COLORS[tone].icon} />
+      <Icon name={icon} size={Math.round(size * 0.52)} color={TONE_COLORS[tone].foreground} />
     </View>
   );
 }

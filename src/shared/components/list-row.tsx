@@ -47,21 +47,23 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
-      <View style={styles.titles}>
-        <Text variant={titleVariant} color={isDestructive ? 'danger' : 'textPrimary'}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="hint" color="textTertiary">
-            {subtitle}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Text variant={titleVariant} color={isDestructive ? 'danger' : 'textPrimary'}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="hint" color="textTertiary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text variant="meta" color="textTertiary">
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="meta" color="textTertiary">
-          {value}
-        </Text>
-      )}
       {isSelected && <Icon name="check" color="accent" />}
       {onPress && !isRadio && !hasTrailing && <Icon name="chevron_right" />}
     </>
@@ -98,6 +100,14 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   contentBeforeTrailing: { paddingEnd: SPACING.sm },
-  titles: { flex: 1 },
+  // The value moves below a title that leaves no room for it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  titles: { flexGrow: 1, maxWidth: '100%' },
   trailing: { paddingEnd: SPACING.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useGoBack } from '../hooks/use-go-back';
+import { goBack } from '../navigation';
 import { createThemedStyles } from '../theme/themed-styles';
 import { SPACING } from '../theme/tokens';
 import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
@@ -28,7 +28,6 @@ export function StackHeader({
   hasBorder = true,
 }: StackHeaderProps): ReactElement {
   const styles = useStyles();
-  const goBack = useGoBack();
   const heading = title !== undefined && (
     <Text
       role="heading"

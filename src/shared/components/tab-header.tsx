@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
-import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { Overline, Text } from './text';
 
 interface TabHeaderProps {
@@ -18,7 +17,7 @@ export function TabHeader({ overline, title, trailing }: TabHeaderProps): ReactE
       <View style={styles.titles}>
         <Overline>{overline}</Overline>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          <Text role="heading" variant="screenTitle">
             {title}
           </Text>
         ) : (

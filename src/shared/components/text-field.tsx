@@ -4,7 +4,8 @@ import { TextInput, View, type TextStyle } from 'react-native';
 import { useTheme } from '../theme/theme-provider';
 import { createThemedStyles } from '../theme/themed-styles';
 import { RADII, SPACING } from '../theme/tokens';
-import { TEXT_VARIANTS } from '../theme/typography';
+import { getMaxFontScale, TEXT_VARIANTS } from '../theme/typography';
+import { FieldError } from './field-error';
 import { Text } from './text';
 
 /** Removes the default padding and focus outline from an input that draws its own frame. */
@@ -50,6 +51,7 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={getMaxFontScale('control')}
           placeholderTextColor={colors.textTertiary}
           cursorColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -66,11 +68,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="hint" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {!error && hint !== undefined && (
         <Text variant="hint" color="textTertiary">
           {hint}

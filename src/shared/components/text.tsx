@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme-provider';
-import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from '../theme/typography';
 
 interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
@@ -15,12 +15,14 @@ export function Text({
   variant = 'control',
   color = 'textPrimary',
   align,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -23,7 +23,7 @@ interface DialogOption<Value> {
 
 interface ChoiceRequest<Value> extends DialogHeading {
   readonly options: readonly DialogOption<Value>[];
-  /** Adds a last button that resolves to null. */
+  /** Adds a first button that resolves to null. */
   readonly cancelLabel?: string;
 }
 
@@ -45,7 +45,8 @@ export function chooseOption<const Value>({
       variant,
       onPress: () => closeWithResult(value),
     }));
-    if (cancelLabel) buttons.push({ label: cancelLabel, variant: 'secondary', onPress: onDismiss });
+    if (cancelLabel)
+      buttons.unshift({ label: cancelLabel, variant: 'secondary', onPress: onDismiss });
     const dialogId = openDialog({ ...heading, buttons, onDismiss });
   });
 }
@@ -66,8 +67,8 @@ export async function confirmAction({
     icon: isDestructive ? 'warning' : 'info',
     tone: isDestructive ? 'danger' : 'accent',
     ...heading,
+    cancelLabel,
     options: [
-      { value: false, label: cancelLabel, variant: 'secondary' },
       { value: true, label: confirmLabel, variant: isDestructive ? 'destructive' : 'primary' },
     ],
   });

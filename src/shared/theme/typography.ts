@@ -37,3 +37,21 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** The text scale limit for labels in fixed grids and bars, where text cannot wrap. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
+
+/** Layouts are designed for text of up to 200%. */
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+/** Headings grow less, so that their words still fit a line. An entry's text grows furthest. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  screenTitle: COMPACT_MAX_FONT_SCALE,
+  entryTitle: 1.5,
+  headline: 1.5,
+  prompt: 1.5,
+  sectionTitle: 1.6,
+  headerTitle: 1.5,
+  body: 3,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE;
+}

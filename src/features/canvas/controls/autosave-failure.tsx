@@ -1,14 +1,11 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { EditorSession } from '@/core/editor/editor-types';
 import { getUserMessage } from '@/core/errors';
-import { Button } from '@/shared/components/button';
-import { Icon } from '@/shared/components/icon';
-import { Text } from '@/shared/components/text';
+import { Notice } from '@/shared/components/notice';
 import { showToast } from '@/shared/feedback/feedback';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
-import { RADII, SPACING } from '@/shared/theme/tokens';
+import { SPACING } from '@/shared/theme/tokens';
 
 const DEFAULT_MESSAGE = 'Your draft couldn’t be saved';
 
@@ -33,32 +30,18 @@ export function AutosaveFailure({
       .catch((error: unknown) => showToast(getUserMessage(error, DEFAULT_MESSAGE)));
   }
 
+  const action = { label: 'Retry', onPress: retrySave };
   return (
-    <View role="alert" style={styles.banner}>
-      <Icon name="error" size={20} color="danger" />
-      <Text variant="hintBold" color="danger" style={styles.message}>
-        {message}
-      </Text>
-      <Button variant="text" label="Retry" onPress={retrySave} />
-    </View>
+    <Notice tone="danger" icon="error" message={message} action={action} style={styles.banner} />
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadow }) => ({
+const useStyles = createThemedStyles(({ shadow }) => ({
   banner: {
     position: 'absolute',
     top: SPACING.xs,
     left: SPACING.md,
     right: SPACING.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.dangerBorder,
-    borderRadius: RADII.control,
-    backgroundColor: colors.dangerContainer,
     boxShadow: shadow,
   },
-  message: { flex: 1 },
 }));

@@ -19,7 +19,7 @@ export function EditorToolbar({ onSaveAsDraft, onDiscard }: EditorToolbarProps):
   const isImporting = photoImport.progress !== null;
 
   return (
-    <FloatingToolbar>
+    <FloatingToolbar aria-label="Entry tools">
       <IconButton
         icon="add_photo_alternate"
         label="Add photos"

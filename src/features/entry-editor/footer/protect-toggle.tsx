@@ -9,6 +9,7 @@ import { showError } from '@/shared/feedback/feedback';
 import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
 import { useTheme } from '@/shared/theme/theme-provider';
 import { SPACING } from '@/shared/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '@/shared/theme/typography';
 
 import { useEditor } from '../editor-context';
 import { useSessionState } from '../use-session-state';
@@ -35,7 +36,12 @@ export function ProtectToggle(): ReactElement {
       ) : (
         <Icon name="lock" size={20} color={protectOnSave ? 'accent' : 'textSecondary'} />
       )}
-      <Text aria-hidden numberOfLines={1} style={styles.label}>
+      <Text
+        aria-hidden
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         Protect
       </Text>
       <Switch

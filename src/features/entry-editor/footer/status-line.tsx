@@ -8,6 +8,7 @@ import { formatShortDate, formatTime } from '@/shared/format/dates';
 import { formatCount } from '@/shared/format/numbers';
 import { useToday } from '@/shared/hooks/use-today';
 import { SPACING } from '@/shared/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '@/shared/theme/typography';
 
 import { useEditor } from '../editor-context';
 import { useSessionState } from '../use-session-state';
@@ -50,10 +51,10 @@ export function StatusLine({ body }: { readonly body: string }): ReactElement {
   const wordCount = useWordCount(body);
   return (
     <View style={styles.line}>
-      <Text variant="hint" color="textTertiary">
+      <Text variant="hint" color="textTertiary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {formatDraftStatus(draftStatus, today)}
       </Text>
-      <Text variant="hint" color="textTertiary">
+      <Text variant="hint" color="textTertiary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {formatCount(wordCount, 'word', 'words')}
       </Text>
     </View>
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.sm,
   },
 });

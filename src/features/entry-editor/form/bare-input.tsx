@@ -4,14 +4,14 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { sanitizeText } from '@/core/text/text-input';
 import { BARE_INPUT_STYLE } from '@/shared/components/text-field';
 import { useTheme } from '@/shared/theme/theme-provider';
-import { TEXT_VARIANTS } from '@/shared/theme/typography';
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from '@/shared/theme/typography';
 
 export type InputHandle = ComponentRef<typeof TextInput>;
 
 interface BareInputProps extends TextInputProps {
   readonly ref?: Ref<InputHandle>;
   readonly label: string;
-  readonly variant: keyof typeof TEXT_VARIANTS;
+  readonly variant: TextVariant;
   readonly onChangeText: (sanitizedText: string) => void;
 }
 
@@ -28,6 +28,7 @@ export function BareInput({
     <TextInput
       aria-label={label}
       autoComplete="off"
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.accent}

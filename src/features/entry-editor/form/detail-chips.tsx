@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { EntryFields } from '@/core/entries/entry-types';
 import { CategoryPickerSheet } from '@/features/categories/category-picker-sheet';
 import { Chip } from '@/shared/components/chip';
+import { ChipRow } from '@/shared/components/chip-row';
 import { DatePickerSheet } from '@/shared/components/date-picker-sheet';
 import { WEATHER_ICONS, WEATHER_LABELS } from '@/shared/components/entry-labels';
 import { formatRelativeDate } from '@/shared/format/dates';
@@ -10,7 +11,6 @@ import { useToday } from '@/shared/hooks/use-today';
 import { useCategories } from '@/shared/queries/category-queries';
 import { useTheme } from '@/shared/theme/theme-provider';
 
-import { ChipRow } from './chip-row';
 import type { ChangeField } from './use-entry-form';
 import { WeatherSheet } from './weather-sheet';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAllTags, mergeTags, parseTagInput, type TagInput } from '@/core/entries/tag-input';
 import { Chip } from '@/shared/components/chip';
+import { FieldError } from '@/shared/components/field-error';
 import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
 
 import { BareInput } from './bare-input';
-import { FieldError } from './field-error';
 import { TagSuggestions } from './tag-suggestions';
 
 interface TagFieldProps extends TagInput {

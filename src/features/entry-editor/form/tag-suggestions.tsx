@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { normalizeTag, type TagInput } from '@/core/entries/tag-input';
 import { Chip } from '@/shared/components/chip';
+import { ChipRow } from '@/shared/components/chip-row';
 import { useTagNames } from '@/shared/queries/tag-queries';
-
-import { ChipRow } from './chip-row';
 
 const MAX_SUGGESTION_COUNT = 8;
 

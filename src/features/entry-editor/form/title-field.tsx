@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FieldError } from '@/shared/components/field-error';
 import { MIN_TOUCH_SIZE, SPACING } from '@/shared/theme/tokens';
 
 import { BareInput } from './bare-input';
-import { FieldError } from './field-error';
 
 interface TitleFieldProps {
   readonly title: string;

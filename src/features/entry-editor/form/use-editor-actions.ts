@@ -7,7 +7,7 @@ import { getUserMessage } from '@/core/errors';
 import { confirmAction, showToast } from '@/shared/feedback/feedback';
 import { playHaptic } from '@/shared/haptics';
 import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
-import { useGoBack } from '@/shared/hooks/use-go-back';
+import { goBack } from '@/shared/navigation';
 
 import { discardDraft } from '../discard-draft';
 import { useSessionState } from '../use-session-state';
@@ -36,7 +36,6 @@ function confirmDiscard(isEditingSavedEntry: boolean): Promise<boolean> {
 
 /** The three actions that end a session. Each leaves the editor when it succeeds. */
 export function useEditorActions(session: EditorSession): EditorActions {
-  const goBack = useGoBack();
   const { isRunning, runTask } = useExclusiveTask();
   const [failure, setFailure] = useState<{ message: string; content: EntryContent | null } | null>(
     null,

@@ -10,6 +10,7 @@ import { Text } from '@/shared/components/text';
 import { Sheet } from '@/shared/overlay/sheet';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
 import { RADII, SPACING } from '@/shared/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '@/shared/theme/typography';
 
 interface WeatherSheetProps {
   readonly isOpen: boolean;
@@ -27,7 +28,7 @@ export function WeatherSheet({
   const styles = useStyles();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Weather">
-      <View role="radiogroup" style={styles.grid}>
+      <View role="radiogroup" aria-label="Weather" style={styles.grid}>
         {WEATHERS.map((option) => {
           const isSelected = option === weather;
           const color = isSelected ? 'accent' : 'textSecondary';
@@ -41,7 +42,9 @@ export function WeatherSheet({
               style={[styles.option, isSelected && styles.selectedOption]}
             >
               <Icon name={WEATHER_ICONS[option]} size={30} color={color} />
-              <Text color={color}>{WEATHER_LABELS[option]}</Text>
+              <Text color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+                {WEATHER_LABELS[option]}
+              </Text>
             </Pressable>
           );
         })}
@@ -57,7 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md + SPACING.xs,

@@ -26,10 +26,12 @@ export function useRemoveLock(): () => Promise<void> {
     if (!(await confirmSecret())) return;
     if (!(await confirmRemoval(formatProtectedCounts(await lock.countProtectedEntries())))) return;
     const isRemoved = await runUnlocked(() =>
-      runWithProgress({ title: 'Removing the lock' }, (onProgress) => lock.removeLock(onProgress)),
+      runWithProgress({ title: 'Removing the lock', icon: 'lock_open' }, (onProgress) =>
+        lock.removeLock(onProgress),
+      ),
     );
     if (isRemoved) showToast('Lock removed');
   }
 
-  return () => removeLock().catch((error: unknown) => showError('The lock wasn’t removed', error));
+  return () => removeLock().catch((error: unknown) => showError('Couldn’t remove the lock', error));
 }

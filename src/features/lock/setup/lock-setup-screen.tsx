@@ -8,7 +8,7 @@ import { StackHeader } from '@/shared/components/stack-header';
 import { useJournal } from '@/shared/contexts/journal-context';
 import { runWithProgress, showError, showToast } from '@/shared/feedback/feedback';
 import { playHaptic } from '@/shared/haptics';
-import { useGoBack } from '@/shared/hooks/use-go-back';
+import { goBack } from '@/shared/navigation';
 import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
 
 import { notifyLockSetupClosed } from '../lock-setup-request';
@@ -26,7 +26,7 @@ const SET_UP_TEXTS = {
   submitLabel: 'Set lock',
   progress: { title: 'Setting your lock' },
   success: 'Lock set',
-  failure: 'The lock wasn’t set',
+  failure: 'Couldn’t set the lock',
 };
 
 const CHANGE_TEXTS = {
@@ -34,14 +34,13 @@ const CHANGE_TEXTS = {
   submitLabel: 'Change lock',
   progress: { title: 'Changing your lock', message: 'Encrypting your protected entries again.' },
   success: 'Lock changed',
-  failure: 'The lock wasn’t changed',
+  failure: 'Couldn’t change the lock',
 };
 
 /** Sets the first secret, or replaces one. The route is linkable, so it asks for the old one itself. */
 export function LockSetupScreen(): ReactElement {
   const { lock } = useJournal();
   const { kind } = useLockState();
-  const goBack = useGoBack();
   const [isChange, setIsChange] = useState(kind !== 'none');
   const [isOldSecretConfirmed, setIsOldSecretConfirmed] = useState(false);
   const isSavingRef = useRef(false);
@@ -57,7 +56,9 @@ export function LockSetupScreen(): ReactElement {
     Keyboard.dismiss();
     const storeSecret = isChange ? lock.changeSecret : lock.setUpLock;
     try {
-      await runWithProgress(texts.progress, (onProgress) => storeSecret(secret, onProgress));
+      await runWithProgress({ ...texts.progress, icon: 'lock' }, (onProgress) =>
+        storeSecret(secret, onProgress),
+      );
     } catch (error) {
       isSavingRef.current = false;
       await showError(texts.failure, error);

@@ -7,10 +7,10 @@ import { getValidationMessage } from '@/core/validation';
 import { Button } from '@/shared/components/button';
 import { Text } from '@/shared/components/text';
 import { playHaptic } from '@/shared/haptics';
+import { useAnnouncement } from '@/shared/hooks/use-announcement';
 import { SPACING } from '@/shared/theme/tokens';
 
 import { PatternInput } from '../pattern/pattern-input';
-import { useAnnouncement } from '../use-announcement';
 
 const STEP_TEXTS = {
   draw: { title: 'Draw a pattern', hint: `Connect ${LIMITS.minPatternDotCount} or more dots.` },

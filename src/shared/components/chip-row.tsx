@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SCREEN_PADDING, SPACING } from '@/shared/theme/tokens';
+import { SCREEN_PADDING, SPACING } from '../theme/tokens';
 
-/** Scrolls sideways instead of wrapping, which leaves the body in view above the keyboard. */
+/** Scrolls sideways instead of wrapping, which leaves more room above the keyboard. */
 export function ChipRow({ children }: { readonly children: ReactNode }): ReactElement {
   return (
     <ScrollView

@@ -1,18 +1,22 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Icon } from '@/shared/components/icon';
 import { Pressable } from '@/shared/components/pressable';
 import { Text } from '@/shared/components/text';
-import { formatNumber } from '@/shared/format/numbers';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
 import { RADII, SPACING } from '@/shared/theme/tokens';
 
-export function DraftsRow({ draftCount }: { readonly draftCount: number }): ReactElement {
+interface DraftLinkProps {
+  readonly label: string;
+  readonly href: Href;
+}
+
+/** The gold row that leads to unfinished writing. */
+export function DraftLink({ label, href }: DraftLinkProps): ReactElement {
   const styles = useStyles();
-  const label = `Drafts (${formatNumber(draftCount)})`;
   return (
-    <Pressable aria-label={label} onPress={() => router.navigate('/drafts')} style={styles.row}>
+    <Pressable aria-label={label} onPress={() => router.navigate(href)} style={styles.row}>
       <Icon name="edit_note" color="onSecondaryContainer" />
       <Text variant="controlBold" color="onSecondaryContainer" style={styles.label}>
         {label}
