@@ -67,6 +67,16 @@ describe('startup cleanup', () => {
     expect(device.files.size).toBe(1);
   });
 
+  it('keeps the files of a lost database at later launches too', async () => {
+    const device = createTestDevice();
+    device.files.set(...STRAY_FILE);
+    await launchJournal(device);
+
+    await launchJournal(device);
+
+    expect(device.files.size).toBe(1);
+  });
+
   it('deletes copies that the picker left', async () => {
     const { device } = await createTestJournal();
     device.photoLibrary.selectPhotos(['photo']);

@@ -47,22 +47,23 @@ export interface JournalDependencies {
 }
 
 async function createJournal(device: JournalDependencies, database: Database): Promise<Journal> {
-  const { wasCreated } = await prepareDatabase(database);
   const { fileStore, randomSource } = device;
+  await prepareDatabase(database, fileStore);
   const createId = (): string =>
     createUuid({ random: randomSource.getRandomBytes(UUID_BYTE_COUNT) });
   const repositories = createRepositories(database, createId);
   const cryptography = createCryptography(device.nativeCrypto, randomSource);
   const keyStore = createKeyStore();
+  const writeQueue = createWriteQueue(keyStore);
   const components = {
     ...device,
     ...repositories,
     createId,
     cryptography,
     keyStore,
-    writeQueue: createWriteQueue(keyStore),
+    writeQueue,
     changes: createChangeNotifier(),
-    sessionRegistry: createSessionRegistry(),
+    sessionRegistry: createSessionRegistry(writeQueue),
     payloadCipher: createPayloadCipher(cryptography),
     photoFiles: createPhotoFiles(fileStore, cryptography, createId),
     storageCleaner: createStorageCleaner(fileStore, repositories.maintenanceRepository),
@@ -76,10 +77,9 @@ async function createJournal(device: JournalDependencies, database: Database): P
   });
 
   // Queued before any other write, and not awaited, so that it does not delay the first screen.
-  void dependencies.writeQueue.enqueue(async () => {
+  void writeQueue.enqueue(async () => {
     await clearPhotoCaches(device);
-    // Next to a new database, existing files may be all that is left of a lost one.
-    if (!wasCreated) await dependencies.storageCleaner.cleanUpAllFiles();
+    await dependencies.storageCleaner.cleanUpAllFiles();
   });
 
   return {

@@ -3,8 +3,8 @@ import { createTaskQueue } from './task-queue';
 
 /**
  * Serializes every operation that changes the journal, so that writing files, committing and
- * deleting files never interleave with another operation. A task receives the lock key as it was
- * when the task was enqueued, and must not await another task.
+ * deleting files never interleave with another operation. A task must not await another task.
+ * It receives the current lock key or, if the journal has locked since, the key at enqueue time.
  */
 export interface WriteQueue {
   enqueue<Result>(task: (key: LockKey | null) => Promise<Result>): Promise<Result>;
@@ -12,5 +12,11 @@ export interface WriteQueue {
 
 export function createWriteQueue(keyStore: KeyStore): WriteQueue {
   const queue = createTaskQueue();
-  return { enqueue: (task) => keyStore.runWithKey((key) => queue.enqueue(() => task(key))) };
+  return {
+    enqueue: (task) =>
+      keyStore.runWithKey((keyAtEnqueue) =>
+        // An earlier task may have changed the secret, which makes `keyAtEnqueue` obsolete.
+        queue.enqueue(() => keyStore.runWithKey((currentKey) => task(currentKey ?? keyAtEnqueue))),
+      ),
+  };
 }

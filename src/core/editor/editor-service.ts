@@ -5,7 +5,7 @@ import type { KeyStore } from '../lock/key-store';
 import type { SettingsRepository } from '../settings/settings-types';
 import { createEditorSession, type SessionDependencies } from './editor-session';
 import type { EditorService, EditorSession } from './editor-types';
-import type { SessionRegistry } from './session-registry';
+import type { ManagedSession, SessionRegistry } from './session-registry';
 
 interface EditorServiceDependencies extends SessionDependencies {
   readonly sessionRegistry: SessionRegistry;
@@ -16,7 +16,7 @@ interface EditorServiceDependencies extends SessionDependencies {
 type DraftValues = Pick<Entry, 'sourceEntryId' | 'isProtected' | 'content'>;
 
 export function createEditorService(dependencies: EditorServiceDependencies): EditorService {
-  const { sessionRegistry, settingsRepository, entryStore, keyStore, writeQueue } = dependencies;
+  const { sessionRegistry, settingsRepository, entryStore, keyStore } = dependencies;
 
   function startSession(draft: Entry, isStored: boolean): EditorSession {
     const session = createEditorSession(dependencies, draft, isStored);
@@ -38,16 +38,14 @@ export function createEditorService(dependencies: EditorServiceDependencies): Ed
       return startUnstoredSession({ sourceEntryId: null, isProtected: false, content });
     },
 
-    async openExistingEntry(entryId) {
+    openExistingEntry(entryId) {
       // An entry has one draft, so it has one session.
-      await sessionRegistry.closeSessions((session) => session.isEditing(entryId));
-      return writeQueue.enqueue(async (key) => {
+      const isEditingEntry = (session: ManagedSession): boolean => session.isEditing(entryId);
+      return sessionRegistry.enqueueWithSessionsClosed(isEditingEntry, async (key) => {
         const [header, draftHeader = header] = await entryStore.readHeaders(entryId);
         const entry = await entryStore.readEntry(draftHeader.id, key);
         // The journal may have locked during decryption.
         if (entry.isProtected && !keyStore.hasKey()) throw new LockedError();
-        // A concurrent call may have opened the entry since the first check.
-        sessionRegistry.terminateSessions((session) => session.isEditing(entryId));
         if (entry.status === 'draft') return startSession(entry, true);
         const { isProtected, content } = entry;
         return startUnstoredSession({ sourceEntryId: entry.id, isProtected, content });

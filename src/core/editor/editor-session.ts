@@ -30,6 +30,11 @@ export function createEditorSession(
     });
   }
 
+  // Text that is typed during a write needs another one, since no autosave follows closing.
+  async function writeRemainingChanges(key: LockKey | null): Promise<void> {
+    while (model.hasUnsavedChanges()) await model.writeUnsavedChanges(key);
+  }
+
   async function writeEntry(key: LockKey | null): Promise<void> {
     // Saving an untouched entry would only move it to the top of the recent entries.
     if (sourceEntryId && !model.hasDraftRow() && !model.hasUnsavedChanges()) {
@@ -77,8 +82,13 @@ export function createEditorSession(
       return savedEntryId;
     },
 
-    saveAsDraft: () => closeAfter(model.writeDraft),
-    close: () => closeAfter(model.writeUnsavedChanges),
+    saveAsDraft: () =>
+      closeAfter(async (key) => {
+        await model.writeDraft(key);
+        await writeRemainingChanges(key);
+      }),
+
+    close: () => closeAfter(writeRemainingChanges),
 
     async discard() {
       await model.enqueueWhileOpen(async (key) => {

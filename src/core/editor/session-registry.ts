@@ -1,3 +1,5 @@
+import type { LockKey } from '../lock/key-store';
+import type { WriteQueue } from '../write-queue';
 import type { EditorSession } from './editor-types';
 
 /** The part of a session that other services use. */
@@ -21,11 +23,15 @@ export interface SessionRegistry {
   flushSessions(): Promise<void>;
   suspendSessions(): void;
   resumeSessions(): Promise<void>;
-  closeSessions(predicate: SessionPredicate): Promise<void>;
+  /** Closes the matching sessions, then runs `task` in the write queue while none of them is open. */
+  enqueueWithSessionsClosed<Result>(
+    predicate: SessionPredicate,
+    task: (key: LockKey | null) => Promise<Result>,
+  ): Promise<Result>;
   terminateSessions(predicate: SessionPredicate): void;
 }
 
-export function createSessionRegistry(): SessionRegistry {
+export function createSessionRegistry(writeQueue: WriteQueue): SessionRegistry {
   const sessions = new Set<ManagedSession>();
   const listSessions = (): ManagedSession[] => [...sessions];
 
@@ -43,8 +49,15 @@ export function createSessionRegistry(): SessionRegistry {
     async resumeSessions() {
       await Promise.allSettled(listSessions().map((session) => session.resume()));
     },
-    async closeSessions(predicate) {
-      for (const session of listSessions().filter(predicate)) await session.close();
+    async enqueueWithSessionsClosed(predicate, task) {
+      // An earlier task in the queue may open a matching session, which is then closed in turn.
+      for (;;) {
+        for (const session of listSessions().filter(predicate)) await session.close();
+        const outcome = await writeQueue.enqueue(async (key) =>
+          listSessions().some(predicate) ? null : { result: await task(key) },
+        );
+        if (outcome) return outcome.result;
+      }
     },
     terminateSessions(predicate) {
       for (const session of listSessions().filter(predicate)) session.terminate();

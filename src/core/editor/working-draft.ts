@@ -44,6 +44,7 @@ export function createWorkingDraft(
 ): WorkingDraft {
   let draft: Entry | EncryptedRecord = initialEntry;
   let encryptionKeySalt: Uint8Array | null = null;
+  let { updatedAt } = initialEntry;
   let changeCount = 0;
   let writtenChangeCount = 0;
 
@@ -62,7 +63,8 @@ export function createWorkingDraft(
     },
 
     async writeDraft(key, update = (entry) => entry) {
-      const updatedAt = clock.getTime();
+      // Restore keeps the newer copy, so `updatedAt` must not decrease if the clock moved back.
+      updatedAt = Math.max(clock.getTime(), updatedAt);
       const changeCountAtStart = changeCount;
       if ('cipherPayload' in draft) {
         const writtenRecords = [{ ...draft, updatedAt }];

@@ -19,8 +19,10 @@ export function createEntryService(dependencies: EntryServiceDependencies): Entr
   const { entryStore, keyStore, writeQueue, sessionRegistry, changes } = dependencies;
 
   async function setProtection(entryId: string, isProtected: boolean): Promise<void> {
-    await sessionRegistry.closeSessions((session) => session.isEditing(entryId));
-    await writeQueue.enqueue((key) => writeEntryProtection(entryStore, entryId, isProtected, key));
+    await sessionRegistry.enqueueWithSessionsClosed(
+      (session) => session.isEditing(entryId),
+      (key) => writeEntryProtection(entryStore, entryId, isProtected, key),
+    );
     changes.notifyChange('journal');
   }
 

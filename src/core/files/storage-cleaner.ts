@@ -6,7 +6,7 @@ const BATCH_FILE_COUNT = 200;
 
 /**
  * The last step of every write. Call it inside the write queue. It never rejects, because the
- * write has already committed or failed, and the next startup repeats the cleanup.
+ * write has already committed or failed, and the next write or startup repeats what failed.
  */
 export interface StorageCleaner {
   /** Deletes those of `candidateFileNames` that no row references, and vacuums if needed. */
@@ -19,17 +19,24 @@ export function createStorageCleaner(
   fileStore: FileStore,
   repository: MaintenanceRepository,
 ): StorageCleaner {
+  const failedFileNames: string[] = [];
+
   async function deleteUnreferencedFiles(fileNames: readonly string[]): Promise<void> {
-    for (let startIndex = 0; startIndex < fileNames.length; startIndex += BATCH_FILE_COUNT) {
-      const batch = fileNames.slice(startIndex, startIndex + BATCH_FILE_COUNT);
-      const unreferencedNames = await repository.filterUnreferencedFileNames(batch);
-      await Promise.allSettled(unreferencedNames.map((fileName) => fileStore.deleteFile(fileName)));
-    }
+    const unreferencedNames = await repository.filterUnreferencedFileNames(fileNames);
+    await Promise.all(
+      unreferencedNames.map((name) =>
+        fileStore.deleteFile(name).catch(() => failedFileNames.push(name)),
+      ),
+    );
   }
 
   async function cleanUp(candidateFileNames: readonly string[]): Promise<void> {
+    const fileNames = failedFileNames.splice(0).concat(candidateFileNames);
     // Files go first, because VACUUM needs free space.
-    await deleteUnreferencedFiles(candidateFileNames).catch(() => undefined);
+    for (let startIndex = 0; startIndex < fileNames.length; startIndex += BATCH_FILE_COUNT) {
+      const batch = fileNames.slice(startIndex, startIndex + BATCH_FILE_COUNT);
+      await deleteUnreferencedFiles(batch).catch(() => failedFileNames.push(...batch));
+    }
     await repository.vacuumIfNeeded().catch(() => undefined);
   }
 

@@ -48,14 +48,16 @@ export function createLockService(
   });
   const store = createStore(computeState);
 
-  /** Keeps `key` unless the journal locked after `lockCountAtStart` was read. */
-  async function acceptKey(key: LockKey, lockCountAtStart: number): Promise<boolean> {
-    const isCurrent = lockCount === lockCountAtStart;
+  /** Zeroes `key` instead of keeping it when `isCurrent` is false. */
+  async function acceptKey(key: LockKey, isCurrent: boolean): Promise<void> {
     if (isCurrent) keyStore.setKey(key);
     else key.bytes.fill(0);
     store.setState(computeState());
     await attempts.resetAttempts();
-    return isCurrent;
+  }
+
+  async function resumeSessionsIfUnlocked(): Promise<void> {
+    if (keyStore.hasKey()) await sessionRegistry.resumeSessions();
   }
 
   async function deleteLock(): Promise<void> {
@@ -86,14 +88,18 @@ export function createLockService(
       if (credentials === null) throw new Error('Cannot unlock: no lock is set up');
       if (attempts.getBackoffRemainingMs() > 0) return 'backoffActive';
       const lockCountAtStart = lockCount;
+      const credentialsAtStart = credentials;
+      const isCurrent = (): boolean =>
+        lockCount === lockCountAtStart && credentials === credentialsAtStart;
       await attempts.startAttempt();
-      const key = await verifySecret(cryptography, credentials, secretValue, onProgress);
+      const key = await verifySecret(cryptography, credentialsAtStart, secretValue, onProgress);
       if (key === null) {
         await attempts.confirmFailure();
         return 'wrongSecret';
       }
-      if (await acceptKey(key, lockCountAtStart)) await sessionRegistry.resumeSessions();
-      return lockCount === lockCountAtStart ? 'unlocked' : 'interrupted';
+      await acceptKey(key, isCurrent());
+      await resumeSessionsIfUnlocked();
+      return isCurrent() ? 'unlocked' : 'interrupted';
     },
 
     async setUpLock(secret, onProgress) {
@@ -101,19 +107,19 @@ export function createLockService(
       const created = await createCredentials(cryptography, secret, onProgress);
       await writeQueue.enqueue(() => lockRepository.createLock(created.credentials));
       credentials = created.credentials;
-      await acceptKey(created.key, lockCountAtStart);
+      await acceptKey(created.key, lockCount === lockCountAtStart);
+      // A session may have been suspended under an earlier lock, which was then deleted.
+      await resumeSessionsIfUnlocked();
       changes.notifyChange('journal');
     },
 
     async changeSecret(newSecret, onProgress) {
       if (!keyStore.hasKey()) throw new LockedError();
-      const lockCountAtStart = lockCount;
       // Key derivation and re-encryption each take half of the progress range.
       const created = await createCredentials(cryptography, newSecret, (fraction) =>
         onProgress?.(fraction / 2),
       );
-      await sessionRegistry.closeSessions(isEncryptedSession);
-      await writeQueue.enqueue(async (key) => {
+      await sessionRegistry.enqueueWithSessionsClosed(isEncryptedSession, async (key) => {
         const { salt, bytes } = requireKey(key);
         await lockRepository.replaceLock(salt, created.credentials, (id, payload, fraction) => {
           onProgress?.((1 + fraction) / 2);
@@ -122,16 +128,16 @@ export function createLockService(
             .catch(ignoreDamagedData);
         });
         credentials = created.credentials;
-        await acceptKey(created.key, lockCountAtStart);
+        // Any key in memory is now obsolete, including one from an unlock during the change.
+        await acceptKey(created.key, keyStore.hasKey());
         await storageCleaner.cleanUp([]);
       });
       changes.notifyChange('journal');
     },
 
     async removeLock(onProgress) {
-      await sessionRegistry.closeSessions(isEncryptedSession);
       try {
-        await writeQueue.enqueue(async (key) => {
+        await sessionRegistry.enqueueWithSessionsClosed(isEncryptedSession, async (key) => {
           await decryptAllEntries(entryStore, lockRepository, requireKey(key), onProgress);
           await deleteLock();
         });

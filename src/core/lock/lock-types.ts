@@ -19,7 +19,7 @@ export type UnlockResult =
   | 'wrongSecret'
   /** Refused without a check, because the back-off delay has not ended. */
   | 'backoffActive'
-  /** The app went to the background during key derivation, so the key was discarded. */
+  /** The journal locked or its secret changed during key derivation; the key was discarded. */
   | 'interrupted';
 
 export interface ProtectedCounts {

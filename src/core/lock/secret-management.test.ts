@@ -84,16 +84,16 @@ describe('changeSecret', () => {
     await expect(journal.entries.loadEntry(damagedId)).rejects.toThrow(DamagedDataError);
   });
 
-  it('refuses a write that was queued under the old key', async () => {
+  it('refuses a write that has only the old key, because the journal locked after it was queued', async () => {
     const { journal } = await createUnlockedJournal();
     await saveTestEntry(journal, { isProtected: true });
     const session = await openTestEditor(journal);
     let queuedWrite;
 
-    await journal.lock.changeSecret(
-      PATTERN,
-      () => (queuedWrite ??= session.setProtectOnSave(true)),
-    );
+    await journal.lock.changeSecret(PATTERN, () => {
+      queuedWrite ??= session.setProtectOnSave(true);
+      journal.lock.lock();
+    });
 
     await expect(queuedWrite).rejects.toThrow('LockConfig.salt');
   });

@@ -89,7 +89,6 @@ export async function writePages(
 ): Promise<void> {
   const { id: entryId, sourceEntryId } = entry;
   const storedRows = await selectPageRows(connection, entryId);
-  if (storedRows.length === 0 && pages.length === 0) return;
   const isStored = (page: CanvasPage): boolean => hasCurrentRevision(page, storedRows);
 
   // Deleting a removed or changed page cascades to its elements.

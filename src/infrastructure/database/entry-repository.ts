@@ -8,7 +8,7 @@ import { readEntryRecord, readFileNames } from './read-entry-record';
 import type { SqlConnection } from './sql-connection';
 import { JSON_LIST } from './sql-statements';
 import { deleteUnusedTags, readLinkedTagIds } from './tag-rows';
-import { writeEntryRecord } from './write-entry-record';
+import { writeEntryRecords } from './write-entry-records';
 
 /** Reads the rows with these ids and their drafts. Drafts of saved entries come last. */
 async function readHeaders(
@@ -24,8 +24,8 @@ async function readHeaders(
   return rows.map((row) => ({ ...row, isProtected: row.isProtected === 1 }));
 }
 
-/** Applies `changes` inside the caller's transaction. See `EntryRepository.applyChanges`. */
-export async function applyRecordChanges(
+/** See `EntryRepository.applyChanges`. */
+async function applyRecordChanges(
   connection: SqlConnection,
   { writtenRecords, deletedIds, keySalt }: RecordChanges,
   createId: () => string,
@@ -47,17 +47,40 @@ export async function applyRecordChanges(
     const idList = JSON.stringify(deletedIds);
     await connection.runStatement(`DELETE FROM Entry WHERE id IN ${JSON_LIST}`, [idList]);
   }
-  for (const record of writtenRecords) await writeEntryRecord(connection, record, createId);
+  await writeEntryRecords(connection, writtenRecords, createId);
   await deleteUnusedTags(connection, previousTagIds);
   return previousFileNames;
 }
 
 export function createEntryRepository(database: Database, createId: () => string): EntryRepository {
+  // A rollback does not restore free pages, so it can leave the plaintext of a row that has never
+  // existed. Protecting such a row needs a vacuum too.
+  const rolledBackPlaintextIds = new Set<string>();
+
+  async function applyChanges(changes: RecordChanges): Promise<string[]> {
+    const { writtenRecords } = changes;
+    const protectsRolledBackRow = writtenRecords.some(
+      ({ id, isProtected }) => isProtected && rolledBackPlaintextIds.has(id),
+    );
+    try {
+      const fileNames = await database.runTransaction(async (connection) => {
+        if (protectsRolledBackRow) await requestVacuum(connection);
+        return applyRecordChanges(connection, changes, createId);
+      });
+      for (const { id } of writtenRecords) rolledBackPlaintextIds.delete(id);
+      return fileNames;
+    } catch (error) {
+      for (const { id, isProtected } of writtenRecords) {
+        if (!isProtected) rolledBackPlaintextIds.add(id);
+      }
+      throw error;
+    }
+  }
+
   return {
     findRecord: (entryId) => database.runTask((connection) => readEntryRecord(connection, entryId)),
     findEntryAndDraft: (entryId) =>
       database.runTask((connection) => readHeaders(connection, [entryId])),
-    applyChanges: (changes) =>
-      database.runTransaction((connection) => applyRecordChanges(connection, changes, createId)),
+    applyChanges,
   };
 }

@@ -9,6 +9,17 @@ export function requestVacuum(connection: SqlConnection): Promise<void> {
   return connection.runStatement('UPDATE Settings SET needsVacuum = 1');
 }
 
+/** Excludes these files from every cleanup. */
+export function retainFiles(
+  connection: SqlConnection,
+  fileNames: readonly string[],
+): Promise<void> {
+  return connection.runStatement(
+    `INSERT INTO RetainedFile (fileName) SELECT value FROM json_each(?)`,
+    [JSON.stringify(fileNames)],
+  );
+}
+
 async function vacuumIfNeeded(connection: SqlConnection): Promise<void> {
   const { needsVacuum } = await selectRow<{ needsVacuum: number }>(
     connection,
@@ -34,7 +45,8 @@ export function createMaintenanceRepository(database: Database): MaintenanceRepo
         selectValues<string>(
           connection,
           `SELECT DISTINCT value FROM json_each(?)
-           WHERE NOT EXISTS (SELECT 1 FROM FileReference WHERE fileName = value)`,
+           WHERE NOT EXISTS (SELECT 1 FROM FileReference WHERE fileName = value)
+           AND NOT EXISTS (SELECT 1 FROM RetainedFile WHERE fileName = value)`,
           [JSON.stringify(fileNames)],
         ),
       ),

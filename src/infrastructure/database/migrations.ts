@@ -1,14 +1,20 @@
 import { JournalError, StorageFullError } from '@/core/errors';
+import type { FileStore } from '@/core/platform/file-store';
 
 import type { Database } from './database';
+import { retainFiles } from './maintenance-repository';
 import { SCHEMA_VERSION_1 } from './schema-version-1';
 import type { SqlConnection } from './sql-connection';
 
-type Migration = (connection: SqlConnection) => Promise<void>;
+type FileLister = Pick<FileStore, 'listFileNames'>;
+type Migration = (connection: SqlConnection, fileLister: FileLister) => Promise<void>;
 
 /** The step at index n upgrades `user_version` n to n + 1. Only append to this array. */
 const MIGRATIONS: readonly Migration[] = [
-  (connection) => connection.executeScript(SCHEMA_VERSION_1),
+  async (connection, fileLister) => {
+    await connection.executeScript(SCHEMA_VERSION_1);
+    await retainFiles(connection, await fileLister.listFileNames());
+  },
 ];
 
 // The journal mode stays at its default, because a WAL file retains deleted plaintext.
@@ -24,7 +30,7 @@ async function readSchemaVersion(connection: SqlConnection): Promise<number> {
   return row?.user_version ?? 0;
 }
 
-async function runMigrations(database: Database): Promise<{ wasCreated: boolean }> {
+async function runMigrations(database: Database, fileLister: FileLister): Promise<void> {
   const storedVersion = await database.runTask(readSchemaVersion);
   if (storedVersion > MIGRATIONS.length) {
     throw new JournalError(
@@ -36,17 +42,16 @@ async function runMigrations(database: Database): Promise<{ wasCreated: boolean 
   for (const [index, runMigration] of MIGRATIONS.entries()) {
     if (index < storedVersion) continue;
     await database.runTransaction(async (connection) => {
-      await runMigration(connection);
+      await runMigration(connection, fileLister);
       await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
     });
   }
-  return { wasCreated: storedVersion === 0 };
 }
 
 /** Configures the connection and upgrades the schema. A newer or unreadable file is not changed. */
-export async function prepareDatabase(database: Database): Promise<{ wasCreated: boolean }> {
+export async function prepareDatabase(database: Database, fileLister: FileLister): Promise<void> {
   try {
-    return await runMigrations(database);
+    await runMigrations(database, fileLister);
   } catch (error) {
     if (error instanceof StorageFullError) {
       const userMessage = 'There isn’t enough storage to open your journal. Free up some space.';

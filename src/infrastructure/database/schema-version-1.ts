@@ -120,6 +120,9 @@ CREATE TABLE FileReference (
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX FileReferenceByName ON FileReference (fileName);
 
+-- Files that existed before this database did. They may be all that is left of a lost one.
+CREATE TABLE RetainedFile (fileName TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+
 CREATE TABLE LockConfig (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   kind TEXT NOT NULL DEFAULT 'none' CHECK (kind IN ('none', 'password', 'pattern')),

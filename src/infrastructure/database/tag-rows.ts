@@ -10,20 +10,28 @@ export function readTagNames(connection: SqlConnection, entryId: string): Promis
   );
 }
 
-export async function writeTagLinks(
+export interface TagLink {
+  readonly entryId: string;
+  readonly name: string;
+  readonly sortOrder: number;
+}
+
+/** Also creates the tags that do not exist yet. */
+export async function insertTagLinks(
   connection: SqlConnection,
-  entryId: string,
-  tagNames: readonly string[],
+  tagLinks: readonly TagLink[],
   createId: () => string,
 ): Promise<void> {
-  await connection.runStatement('DELETE FROM EntryTag WHERE entryId = ?', [entryId]);
-  if (tagNames.length === 0) return;
-  const tagRows = tagNames.map((name) => ({ id: createId(), name }));
+  if (tagLinks.length === 0) return;
+  const tagNames = new Set(tagLinks.map(({ name }) => name));
+  const tagRows = [...tagNames].map((name) => ({ id: createId(), name }));
   await insertRows(connection, 'Tag', tagRows, 'ON CONFLICT (name) DO NOTHING');
+  // CROSS JOIN keeps the links as the outer loop, so that each name is an index lookup.
   await connection.runStatement(
     `INSERT OR IGNORE INTO EntryTag (entryId, tagId, sortOrder)
-     SELECT ?, Tag.id, names.key FROM json_each(?) AS names JOIN Tag ON Tag.name = names.value`,
-    [entryId, JSON.stringify(tagNames)],
+     SELECT link.value ->> 'entryId', Tag.id, link.value ->> 'sortOrder'
+     FROM json_each(?) AS link CROSS JOIN Tag ON Tag.name = link.value ->> 'name'`,
+    [JSON.stringify(tagLinks)],
   );
 }
 

@@ -4,7 +4,6 @@ import type { Cryptography } from '../../lock/cryptography';
 import { verifySecret } from '../../lock/lock-credentials';
 import type { PickedFile } from '../../platform/backup-file-picker';
 import type { NativeCrypto } from '../../platform/native-crypto';
-import type { WriteQueue } from '../../write-queue';
 import { isPhotoPath } from '../archive/archive-layout';
 import { verifyArchive } from '../archive/verified-archive';
 import type { OpenBackup, TaskOptions } from '../backup-types';
@@ -15,7 +14,6 @@ export interface OpenBackupDependencies extends RestoreDependencies {
   readonly nativeCrypto: NativeCrypto;
   readonly cryptography: Cryptography;
   readonly sessionRegistry: SessionRegistry;
-  readonly writeQueue: WriteQueue;
   readonly changes: ChangeNotifier;
 }
 
@@ -25,7 +23,7 @@ export async function openBackup(
   file: PickedFile,
   options: TaskOptions,
 ): Promise<OpenBackup> {
-  const { nativeCrypto, cryptography, sessionRegistry, writeQueue, changes } = dependencies;
+  const { nativeCrypto, cryptography, sessionRegistry, changes } = dependencies;
   // A temporary copy that cannot be deleted must not hide the result of the restore.
   const releaseFile = (): Promise<void> => file.release().catch(() => undefined);
   const archive = await verifyArchive(file, nativeCrypto, createCheckpoint(options)).catch(
@@ -50,11 +48,11 @@ export async function openBackup(
     },
 
     async restore(restoreOptions = {}) {
-      // An open editor would write its stale copy over a restored draft.
-      await sessionRegistry.closeSessions(() => true);
       const checkpoint = createCheckpoint(restoreOptions);
-      const summary = await writeQueue.enqueue((lockKey) =>
-        restoreArchive(dependencies, archive, { archiveKey, lockKey, checkpoint }),
+      // An open editor would write its stale copy over a restored draft.
+      const summary = await sessionRegistry.enqueueWithSessionsClosed(
+        () => true,
+        (lockKey) => restoreArchive(dependencies, archive, { archiveKey, lockKey, checkpoint }),
       );
       changes.notifyChange('journal');
       return summary;
