@@ -199,6 +199,21 @@ describe('drafts', () => {
     });
   });
 
+  test('a draft of the phone no longer edits an entry that the archive has saved since', async () => {
+    const { source, phone, entryId } = await createTwoPhones();
+    const draftId = await saveTestDraft(phone.journal, { body: 'Half done' }, entryId);
+    await editEntry(source, entryId, 1, { body: 'Finished' });
+
+    await copyJournal(source, phone);
+
+    const session = await phone.journal.editor.openExistingEntry(entryId);
+    expect(session.getState().content.body).toBe('Finished');
+    expect(await readEntry(phone, draftId)).toMatchObject({
+      body: 'Half done',
+      sourceEntryId: null,
+    });
+  });
+
   test('a draft that has been saved into its entry since does not come back', async () => {
     const phone = await createPhone();
     const entryId = await saveTestEntry(phone.journal);

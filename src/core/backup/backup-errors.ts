@@ -17,6 +17,15 @@ export class NotABackupError extends JournalError {
   }
 }
 
+export class CompressedBackupError extends JournalError {
+  constructor(formatName: string) {
+    super(
+      `The file is in the ${formatName} format, not an uncompressed tar archive`,
+      `This is a compressed (${formatName}) file. Unpack it first, then choose the .tar file that Inkfold saved.`,
+    );
+  }
+}
+
 export class NewerBackupError extends JournalError {
   constructor(formatVersion: number) {
     super(

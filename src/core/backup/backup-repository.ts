@@ -8,6 +8,13 @@ export interface RestoreTransaction {
   readonly entryRepository: EntryRepository;
   readonly categoryRepository: CategoryRepository;
   readonly settingsRepository: SettingsRepository;
+  /** Sets `sourceEntryId` to null. It needs no key, since a payload does not contain that id. */
+  detachDrafts(draftIds: readonly string[]): Promise<void>;
+}
+
+interface FileReference {
+  readonly entryId: string;
+  readonly fileName: string;
 }
 
 export interface BackupRepository {
@@ -16,6 +23,7 @@ export interface BackupRepository {
   countEntriesChangedSince(timestamp: number, maxCount: number): Promise<number>;
   /** Every row: saved entries by date, then drafts. */
   listHeaders(): Promise<EntryHeader[]>;
+  listFileReferences(): Promise<FileReference[]>;
   /**
    * Commits everything that `task` writes, or nothing. A draft may be written before its source.
    * `task` must use no other repository, because those wait until the transaction ends.

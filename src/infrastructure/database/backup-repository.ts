@@ -7,7 +7,7 @@ import type { Database } from './database';
 import { createEntryRepository } from './entry-repository';
 import { createSettingsRepository } from './settings-repository';
 import type { SqlConnection } from './sql-connection';
-import { selectRow, selectValues } from './sql-statements';
+import { JSON_LIST, selectRow, selectValues } from './sql-statements';
 
 /** The usual repositories, running directly on a connection whose transaction is already open. */
 function bindRepositories(connection: SqlConnection, createId: () => string): RestoreTransaction {
@@ -17,6 +17,10 @@ function bindRepositories(connection: SqlConnection, createId: () => string): Re
     entryRepository: createEntryRepository(database, createId),
     categoryRepository: createCategoryRepository(database),
     settingsRepository: createSettingsRepository(database),
+    detachDrafts: (draftIds) =>
+      connection.runStatement(`UPDATE Entry SET sourceEntryId = NULL WHERE id IN ${JSON_LIST}`, [
+        JSON.stringify(draftIds),
+      ]),
   };
 }
 
@@ -55,6 +59,11 @@ export function createBackupRepository(
       );
       return rows.map((row) => ({ ...row, isProtected: row.isProtected === 1 }));
     },
+
+    listFileReferences: () =>
+      database.runTask((connection) =>
+        connection.selectRows('SELECT entryId, fileName FROM FileReference'),
+      ),
 
     runRestoreTransaction: (task) =>
       database.runTransaction(async (connection) => {

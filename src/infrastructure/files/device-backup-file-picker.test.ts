@@ -55,6 +55,19 @@ describe('saving', () => {
     expect(chunks.map((chunk) => [...chunk])).toEqual([[1, 2], [3], []]);
   });
 
+  test('a second file marks an unfinished file as incomplete', async () => {
+    await createFileWriter();
+
+    const uris = [...fakeDisk.bytesByUri.keys()].map(decodeURI);
+    expect(uris).toEqual([FILE_URI, `${FILE_URI} is incomplete.txt`]);
+  });
+
+  test('a finished file is not marked as incomplete', async () => {
+    await (await createFileWriter()).finishWriting();
+
+    expect([...fakeDisk.bytesByUri.keys()]).toEqual([FILE_URI]);
+  });
+
   test('deleting an unfinished file closes its handle', async () => {
     const fileWriter = await createFileWriter();
 

@@ -38,7 +38,11 @@ function createExternalFile(file: File): ExternalFile {
   };
 }
 
-function createFileWriter(file: File): FileWriter {
+function deleteIfExists(file: File | undefined): void {
+  if (file?.exists) file.delete();
+}
+
+function createFileWriter(file: File, markerFile: File): FileWriter {
   // Android cannot open a content URI for both reading and writing.
   const handle = file.open(FileMode.WriteOnly);
   return {
@@ -53,6 +57,7 @@ function createFileWriter(file: File): FileWriter {
 
     async finishWriting() {
       handle.close();
+      deleteIfExists(markerFile);
       return createExternalFile(file);
     },
 
@@ -61,6 +66,7 @@ function createFileWriter(file: File): FileWriter {
         handle.close();
       } finally {
         file.delete();
+        deleteIfExists(markerFile);
       }
     },
   };
@@ -69,10 +75,15 @@ function createFileWriter(file: File): FileWriter {
 async function createFile(directory: Directory, fileName: string): Promise<FileWriter> {
   // If the name is taken, iOS throws and Android appends a number.
   const file = directory.createFile(fileName, TAR_MIME_TYPE);
+  let markerFile: File | undefined;
   try {
-    return createFileWriter(file);
+    // A kill leaves a partial file, and Android cannot rename a document once it is complete.
+    // An empty file beside it says that it is partial.
+    markerFile = directory.createFile(`${fileName} is incomplete.txt`, 'text/plain');
+    return createFileWriter(file, markerFile);
   } catch (error) {
     file.delete();
+    deleteIfExists(markerFile);
     throw error;
   }
 }

@@ -37,7 +37,9 @@ export function assertChecksumsMatch(
     const path = getCanonicalPath(listedPath);
     if (path === null) throw new InvalidBackupError('The checksum list has an invalid line');
     unlistedPaths.delete(path);
-    if (members.get(path)?.checksum !== line.slice(0, CHECKSUM_LENGTH)) failedPaths.push(path);
+    if (members.get(path)?.checksum !== line.slice(0, CHECKSUM_LENGTH)) {
+      failedPaths.push(listedPath);
+    }
   }
   if (failedPaths.length > 0 || unlistedPaths.size > 0) {
     throw new ChecksumMismatchError([...failedPaths, ...unlistedPaths]);

@@ -6,22 +6,30 @@ import {
   BackupLimitError,
   BackupReadError,
   InvalidBackupError,
-  NotABackupError,
   TruncatedBackupError,
 } from '../backup-errors';
 import type { Checkpoint } from '../task-progress';
 import { ARCHIVE_LIMITS, getCanonicalPath } from './archive-layout';
+import { assertTarSignature } from './file-signatures';
+import { restoreLineEndings } from './line-endings';
 
 const CHUNK_BYTE_COUNT = 1024 * 1024;
 const HEADER_BYTE_COUNT = 512;
-const MAGIC = 'ustar';
-const MAGIC_OFFSET = 257;
 
 export interface ArchiveMember {
   /** The canonical path. */
   readonly path: string;
   readonly bytes: Uint8Array;
 }
+
+export interface TarSource {
+  readonly file: ExternalFile;
+  /** Also turns off the decoder's other structure checks, so try it only after TrailingDataError. */
+  readonly ignoresTrailingData: boolean;
+}
+
+/** The archive is complete and well formed, and non-zero bytes follow its end marker. */
+export class TrailingDataError extends InvalidBackupError {}
 
 function throwReadError(cause: unknown): never {
   throw new BackupReadError({ cause });
@@ -31,12 +39,10 @@ function throwReadError(cause: unknown): never {
 function throwDecoderError(cause: unknown): never {
   if (cause instanceof JournalError) throw cause;
   if (String(cause).includes('truncated')) throw new TruncatedBackupError({ cause });
+  if (String(cause).includes('Invalid EOF')) {
+    throw new TrailingDataError('Data follows the end-of-archive marker', { cause });
+  }
   throw new InvalidBackupError('The tar structure is invalid', { cause });
-}
-
-function hasTarMagic(firstChunk: Uint8Array): boolean {
-  const magicBytes = firstChunk.subarray(MAGIC_OFFSET, MAGIC_OFFSET + MAGIC.length);
-  return String.fromCharCode(...magicBytes) === MAGIC;
 }
 
 function createChunkStream(chunkReader: ChunkReader): ReadableStream<Uint8Array> {
@@ -44,7 +50,7 @@ function createChunkStream(chunkReader: ChunkReader): ReadableStream<Uint8Array>
   return new ReadableStream({
     async pull(controller) {
       const chunk = await chunkReader.readChunk(CHUNK_BYTE_COUNT).catch(throwReadError);
-      if (isFirstChunk && !hasTarMagic(chunk)) throw new NotABackupError();
+      if (isFirstChunk) assertTarSignature(chunk);
       isFirstChunk = false;
       if (chunk.length > 0) controller.enqueue(chunk);
       else controller.close();
@@ -80,12 +86,12 @@ function assertWithinLimits(memberCount: number, memberByteCount: number): void 
 
 /** Yields the regular files that `isSelected` accepts, in archive order, holding one at a time. */
 export async function* readTarMembers(
-  file: ExternalFile,
+  { file, ignoresTrailingData }: TarSource,
   isSelected: (path: string) => boolean,
   checkpoint: Checkpoint,
 ): AsyncGenerator<ArchiveMember> {
   const chunkReader = await file.openReader().catch(throwReadError);
-  const decoder = createTarDecoder({ strict: true });
+  const decoder = createTarDecoder({ strict: !ignoresTrailingData });
   const memberReader = createChunkStream(chunkReader).pipeThrough(decoder).getReader();
   let readByteCount = 0;
   try {
@@ -101,7 +107,7 @@ export async function* readTarMembers(
       const member =
         path !== null && isSelected(path) ? { path, bytes: new Uint8Array(header.size) } : null;
       await readBody(body, member?.bytes ?? null).catch(throwDecoderError);
-      if (member) yield member;
+      if (member) yield { ...member, bytes: restoreLineEndings(member.path, member.bytes) };
     }
   } finally {
     // A stream that has failed rejects the cancellation with the error that was already thrown.

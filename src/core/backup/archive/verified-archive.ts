@@ -19,7 +19,12 @@ import {
   type JournalData,
   type Manifest,
 } from './manifest';
-import { readTarMembers, type ArchiveMember } from './tar-reader';
+import {
+  readTarMembers,
+  TrailingDataError,
+  type ArchiveMember,
+  type TarSource,
+} from './tar-reader';
 
 const RETAINED_PATHS = [MANIFEST_PATH, JOURNAL_PATH, CHECKSUMS_PATH];
 
@@ -34,12 +39,13 @@ export interface VerifiedArchive {
 }
 
 interface ArchiveIndex {
+  readonly source: TarSource;
   readonly members: ReadonlyMap<string, MemberInfo>;
   readonly retainedBytes: ReadonlyMap<string, Uint8Array>;
 }
 
 async function indexArchive(
-  file: ExternalFile,
+  source: TarSource,
   nativeCrypto: NativeCrypto,
   checkpoint: Checkpoint,
 ): Promise<ArchiveIndex> {
@@ -47,7 +53,7 @@ async function indexArchive(
   const retainedBytes = new Map<string, Uint8Array>();
   let formatVersion: number | null = null;
   let hasDuplicate = false;
-  for await (const { path, bytes } of readTarMembers(file, () => true, checkpoint)) {
+  for await (const { path, bytes } of readTarMembers(source, () => true, checkpoint)) {
     if (path === MANIFEST_PATH) formatVersion = readFormatVersion(bytes);
     if (formatVersion !== null && formatVersion > FORMAT_VERSION) {
       throw new NewerBackupError(formatVersion);
@@ -61,7 +67,7 @@ async function indexArchive(
   if (formatVersion === null && !members.has(JOURNAL_PATH)) throw new NotABackupError();
   if (hasDuplicate) throw new InvalidBackupError('Two archive members have the same path');
   members.delete(CHECKSUMS_PATH);
-  return { members, retainedBytes };
+  return { source, members, retainedBytes };
 }
 
 function assertValidCounts({ credentials }: Manifest, { counts }: JournalData): void {
@@ -74,13 +80,19 @@ function assertValidCounts({ credentials }: Manifest, { counts }: JournalData): 
   }
 }
 
-/** Reads the whole file once. Its members may be in any order. */
+/** Reads the whole file. Its members may be in any order. */
 export async function verifyArchive(
   file: ExternalFile,
   nativeCrypto: NativeCrypto,
   checkpoint: Checkpoint,
 ): Promise<VerifiedArchive> {
-  const { members, retainedBytes } = await indexArchive(file, nativeCrypto, checkpoint);
+  const readIndex = (ignoresTrailingData: boolean): Promise<ArchiveIndex> =>
+    indexArchive({ file, ignoresTrailingData }, nativeCrypto, checkpoint);
+  // A copy that overwrote a longer file keeps the end of that file.
+  const { source, members, retainedBytes } = await readIndex(false).catch((error: unknown) => {
+    if (error instanceof TrailingDataError) return readIndex(true);
+    throw error;
+  });
 
   function getRetainedBytes(path: string): Uint8Array {
     const bytes = retainedBytes.get(path);
@@ -104,7 +116,7 @@ export async function verifyArchive(
       const isUnread = (path: string): boolean => unreadPaths.has(path);
       const reportProgress = (): void => readCheckpoint(1 - unreadPaths.size / paths.length);
       // Another app can change the file after it was verified.
-      for await (const member of readTarMembers(file, isUnread, reportProgress)) {
+      for await (const member of readTarMembers(source, isUnread, reportProgress)) {
         const checksum = await computeChecksum(nativeCrypto, member.bytes);
         if (checksum !== members.get(member.path)?.checksum) {
           throw new ChecksumMismatchError([member.path]);

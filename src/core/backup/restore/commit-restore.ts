@@ -1,8 +1,9 @@
 import type { EntryRecord } from '../../entries/entry-repository';
-import type { Entry } from '../../entries/entry-types';
+import type { Entry, Photo } from '../../entries/entry-types';
 import type { RecordEncoder } from '../../entries/record-encoder';
-import { getMetadata } from '../../entries/record-codec';
+import { decodeRecord } from '../../entries/record-codec';
 import type { LockKey } from '../../lock/key-store';
+import type { PayloadCipher } from '../../lock/payload-cipher';
 import { getPhotoPath } from '../archive/archive-layout';
 import type { VerifiedArchive } from '../archive/verified-archive';
 import type { RestoreTransaction } from '../backup-repository';
@@ -11,14 +12,17 @@ import type { Checkpoint } from '../task-progress';
 import type { ArchiveEntries } from './archive-entries';
 import type { MergePlan, PlannedWrite } from './merge-plan';
 import { mergeCategories, mergeSettings, type CategoryIdMap } from './merge-preferences';
+import { findReplacement, type PhotoRecovery } from './photo-recovery';
 
 export interface CommitOptions {
   readonly archive: VerifiedArchive;
   readonly archiveEntries: ArchiveEntries;
   readonly plan: MergePlan;
+  readonly photoRecovery: PhotoRecovery;
   /** From the archive path of a photo to its new name in the file store. */
   readonly fileNameByPath: ReadonlyMap<string, string>;
   readonly encoder: RecordEncoder;
+  readonly payloadCipher: PayloadCipher;
   readonly lockKey: LockKey | null;
   readonly isJournalEmpty: boolean;
   readonly restoredAt: number;
@@ -31,17 +35,22 @@ export interface CommitResult {
   readonly problems: readonly EntryProblem[];
 }
 
+function localizePhoto(photo: Photo, { fileNameByPath }: CommitOptions): Photo {
+  const fileName = fileNameByPath.get(getPhotoPath(photo.fileName));
+  if (!fileName) throw new Error(`Photo ${photo.id} was assigned no file name`);
+  return { ...photo, fileName };
+}
+
 function localizeEntry(
   entry: Entry,
   { isProtected, sourceEntryId }: PlannedWrite,
   categoryIdMap: CategoryIdMap,
-  fileNameByPath: CommitOptions['fileNameByPath'],
+  options: CommitOptions,
 ): Entry {
-  const photos = entry.content.photos.map((photo) => {
-    const fileName = fileNameByPath.get(getPhotoPath(photo.fileName));
-    if (!fileName) throw new Error(`Photo ${photo.id} was assigned no file name`);
-    return { ...photo, fileName };
-  });
+  const { localPhotos } = options.photoRecovery;
+  const photos = entry.content.photos.map(
+    (photo) => findReplacement(localPhotos, entry.id, photo) ?? localizePhoto(photo, options),
+  );
   const categoryId = categoryIdMap.get(entry.content.categoryId) ?? null;
   return {
     ...entry,
@@ -54,15 +63,18 @@ function localizeEntry(
 
 /** Writes everything that the plan holds. The photos of the archive are already in the file store. */
 export async function commitRestore(
-  { entryRepository, categoryRepository, settingsRepository }: RestoreTransaction,
+  transaction: RestoreTransaction,
   options: CommitOptions,
 ): Promise<CommitResult> {
-  const { archive, archiveEntries, plan, fileNameByPath, encoder, checkpoint } = options;
+  const { entryRepository, categoryRepository, settingsRepository } = transaction;
+  const { archive, archiveEntries, plan, photoRecovery, encoder, checkpoint } = options;
+  const protectedLocalIds = new Set(plan.protectedLocalIds);
+  const updatedLocalIds = new Set([...protectedLocalIds, ...photoRecovery.archivedPhotos.keys()]);
   const previousFileNames = new Set<string>();
   const problems: EntryProblem[] = [];
   let encodedCount = 0;
   const reportProgress = (): void =>
-    checkpoint(encodedCount / Math.max(plan.writes.size + plan.protectedLocalIds.length, 1));
+    checkpoint(encodedCount / Math.max(plan.writes.size + updatedLocalIds.size, 1));
 
   async function encodeEntry(entry: Entry): Promise<EntryRecord> {
     reportProgress();
@@ -76,7 +88,10 @@ export async function commitRestore(
   }
 
   function reportMissingPhotos({ id, content }: Entry, { isProtected }: PlannedWrite): void {
-    if (content.photos.every(({ fileName }) => archive.members.has(getPhotoPath(fileName)))) return;
+    const hasFile = (photo: Photo): boolean =>
+      archive.members.has(getPhotoPath(photo.fileName)) ||
+      findReplacement(photoRecovery.localPhotos, id, photo) !== undefined;
+    if (content.photos.every(hasFile)) return;
     const title = isProtected ? null : content.title;
     problems.push({ kind: 'missingPhoto', entryId: id, entryDate: content.entryDate, title });
   }
@@ -90,18 +105,24 @@ export async function commitRestore(
         const entry = await archiveEntries.decodeEntry(archiveRecord);
         if (!entry) throw new Error(`Entry ${archiveRecord.id} no longer decrypts`);
         reportMissingPhotos(entry, write);
-        records.push(await encodeEntry(localizeEntry(entry, write, categoryIdMap, fileNameByPath)));
+        records.push(await encodeEntry(localizeEntry(entry, write, categoryIdMap, options)));
       }
       await writeRecords(records);
     }
   }
 
-  async function protectLocalEntry(entryId: string): Promise<void> {
+  /** Applies the planned protection and the recovered photos to a row that keeps its content. */
+  async function updateLocalEntry(entryId: string): Promise<void> {
     const record = await entryRepository.findRecord(entryId);
-    if (record?.isProtected !== false) throw new Error(`Entry ${entryId} is not a plaintext row`);
-    const protection = { isProtected: true, protectOnSave: true };
-    const entry = { ...getMetadata(record), ...protection, content: record.content };
-    await writeRecords([await encodeEntry(entry)]);
+    if (!record) throw new Error(`Entry ${entryId} was deleted during the restore`);
+    const entry = await decodeRecord(record, options.lockKey, options.payloadCipher);
+    const photos = entry.content.photos.map((photo) => {
+      const archivedPhoto = findReplacement(photoRecovery.archivedPhotos, entryId, photo);
+      return archivedPhoto ? localizePhoto(archivedPhoto, options) : photo;
+    });
+    const protection = protectedLocalIds.has(entryId) && { isProtected: true, protectOnSave: true };
+    const updatedEntry = { ...entry, ...protection, content: { ...entry.content, photos } };
+    await writeRecords([await encodeEntry(updatedEntry)]);
   }
 
   const { categories, settings } = archive.journalData;
@@ -111,8 +132,9 @@ export async function commitRestore(
     // This backup holds everything that the journal now does.
     await settingsRepository.updateSettings({ lastBackupAt: archive.manifest.createdAt });
   }
+  await transaction.detachDrafts(plan.detachedLocalIds);
   if (plan.writes.size > 0) await writeArchivedEntries(categoryIdMap);
-  for (const entryId of plan.protectedLocalIds) await protectLocalEntry(entryId);
+  for (const entryId of updatedLocalIds) await updateLocalEntry(entryId);
   checkpoint(1);
   return { previousFileNames: [...previousFileNames], problems };
 }

@@ -23,11 +23,14 @@ const headers = fc
   });
 
 function applyMerge(archived: EntryHeader[], local: EntryHeader[]): EntryHeader[] {
-  const { writes, protectedLocalIds } = planMerge(archived, local);
+  const { writes, protectedLocalIds, detachedLocalIds } = planMerge(archived, local);
   const keptRows = local
     .filter(({ id }) => !writes.has(id))
     .map((header) =>
       protectedLocalIds.includes(header.id) ? { ...header, isProtected: true } : header,
+    )
+    .map((header) =>
+      detachedLocalIds.includes(header.id) ? { ...header, sourceEntryId: null } : header,
     );
   const writtenRows = archived
     .filter(({ id }) => writes.has(id))
@@ -86,6 +89,10 @@ test('the draft of a protected entry is protected', () => {
 
 test('a second merge writes nothing', () => {
   assertForAnyMerge((merged, archived) => {
-    expect(planMerge(archived, merged)).toMatchObject({ writes: new Map(), protectedLocalIds: [] });
+    expect(planMerge(archived, merged)).toMatchObject({
+      writes: new Map(),
+      protectedLocalIds: [],
+      detachedLocalIds: [],
+    });
   });
 });

@@ -11,6 +11,8 @@ export interface MergePlan {
   readonly writes: ReadonlyMap<string, PlannedWrite>;
   /** Rows of the phone that keep their content and become protected. */
   readonly protectedLocalIds: readonly string[];
+  /** Drafts of the phone that lose their source, because the archive has saved it since. */
+  readonly detachedLocalIds: readonly string[];
   readonly addedCount: number;
   readonly updatedCount: number;
   readonly unchangedCount: number;
@@ -43,7 +45,6 @@ export function planMerge(
 ): MergePlan {
   const archived = indexById(archivedHeaders);
   const local = indexById(localHeaders);
-  const localDraftIdBySourceId = new Map(localHeaders.map((row) => [row.sourceEntryId, row.id]));
 
   const winners = archivedHeaders.filter((header) => {
     const localCopy = local.get(header.id);
@@ -52,6 +53,18 @@ export function planMerge(
       : !isSuperseded(header, archived, local);
   });
   const winnersById = indexById(winners);
+
+  // Edit resumes an attached draft, and saving an outdated one would undo the restored changes.
+  const isOutdatedDraft = ({ id, sourceEntryId, updatedAt }: EntryHeader): boolean => {
+    const restoredSource = winnersById.get(sourceEntryId);
+    return (
+      !archived.has(id) && restoredSource !== undefined && restoredSource.updatedAt >= updatedAt
+    );
+  };
+  const detachedLocalIds = localHeaders.filter(isOutdatedDraft).map(({ id }) => id);
+  const localDraftIdBySourceId = new Map(
+    localHeaders.filter((row) => !isOutdatedDraft(row)).map((row) => [row.sourceEntryId, row.id]),
+  );
 
   const isProtectedOnEitherSide = (id: string | null): boolean =>
     archived.get(id)?.isProtected === true || local.get(id)?.isProtected === true;
@@ -82,5 +95,5 @@ export function planMerge(
   const updatedCount =
     winners.length - addedCount + protectedLocalIds.filter((id) => archived.has(id)).length;
   const unchangedCount = archivedHeaders.length - addedCount - updatedCount;
-  return { writes, protectedLocalIds, addedCount, updatedCount, unchangedCount };
+  return { writes, protectedLocalIds, detachedLocalIds, addedCount, updatedCount, unchangedCount };
 }

@@ -1,3 +1,4 @@
+import type { Photo } from '../../entries/entry-types';
 import { createRecordEncoder, type RecordEncoderDependencies } from '../../entries/record-encoder';
 import { StorageFullError } from '../../errors';
 import type { StorageCleaner } from '../../files/storage-cleaner';
@@ -6,12 +7,16 @@ import type { Clock } from '../../platform/system';
 import { getPhotoPath, isRecordsPath } from '../archive/archive-layout';
 import type { VerifiedArchive } from '../archive/verified-archive';
 import { RestoreSpaceError } from '../backup-errors';
-import type { BackupRepository } from '../backup-repository';
 import type { RestoreSummary } from '../backup-types';
 import { scaleCheckpoint, type Checkpoint } from '../task-progress';
 import { createArchiveEntries } from './archive-entries';
 import { commitRestore } from './commit-restore';
 import { planMerge, type MergePlan } from './merge-plan';
+import {
+  planPhotoRecovery,
+  type PhotoRecovery,
+  type PhotoRecoveryDependencies,
+} from './photo-recovery';
 import { scanEntries, type ScannedEntry } from './scan-entries';
 
 /** The progress at the end of the first two phases. The transaction takes the rest. */
@@ -21,8 +26,7 @@ const EXTRACTED_FRACTION = 0.55;
 /** A record is stored with its search text, its indexes and the rollback journal. */
 const DATABASE_BYTES_PER_RECORD_BYTE = 3;
 
-export interface RestoreDependencies extends RecordEncoderDependencies {
-  readonly backupRepository: BackupRepository;
+export interface RestoreDependencies extends RecordEncoderDependencies, PhotoRecoveryDependencies {
   readonly storageCleaner: StorageCleaner;
   readonly clock: Clock;
 }
@@ -38,11 +42,8 @@ interface RestoreOptions {
  * Gives each photo a new random name, by archive path. A photo that the archive lacks gets one
  * too, so that no record of an archive can refer to an existing file.
  */
-function assignFileNames(
-  entries: readonly ScannedEntry[],
-  createId: () => string,
-): Map<string, string> {
-  const fileNames = new Set(entries.flatMap((entry) => entry.photoFileNames));
+function assignFileNames(photos: readonly Photo[], createId: () => string): Map<string, string> {
+  const fileNames = new Set(photos.map((photo) => photo.fileName));
   return new Map(
     [...fileNames].map((fileName) => {
       const extension = fileName.slice(fileName.lastIndexOf('.'));
@@ -70,6 +71,22 @@ function needsLockKey({ writes, protectedLocalIds }: MergePlan): boolean {
   return protectedLocalIds.length > 0 || [...writes.values()].some((write) => write.isProtected);
 }
 
+/** An entry that only gets a missing photo back counts as updated. */
+function countChanges(
+  entries: readonly ScannedEntry[],
+  { addedCount, updatedCount, unchangedCount, protectedLocalIds }: MergePlan,
+  { archivedPhotos }: PhotoRecovery,
+): Pick<RestoreSummary, 'addedCount' | 'updatedCount' | 'unchangedCount'> {
+  const recoveredCount = entries.filter(
+    ({ id }) => archivedPhotos.has(id) && !protectedLocalIds.includes(id),
+  ).length;
+  return {
+    addedCount,
+    updatedCount: updatedCount + recoveredCount,
+    unchangedCount: unchangedCount - recoveredCount,
+  };
+}
+
 /**
  * Validates the records, writes new files, commits one transaction, then deletes the files that
  * are no longer referenced. Call it inside the write queue.
@@ -88,7 +105,17 @@ export async function restoreArchive(
   if (needsLockKey(plan)) requireKey(lockKey);
 
   const writtenEntries = scan.entries.filter(({ id }) => plan.writes.has(id));
-  const fileNameByPath = assignFileNames(writtenEntries, dependencies.createId);
+  const photoRecovery = await planPhotoRecovery(dependencies, {
+    archive,
+    archivedEntries: scan.entries,
+    plan,
+    lockKey,
+  });
+  const restoredPhotos = [
+    ...writtenEntries.map((entry) => entry.photos),
+    ...photoRecovery.archivedPhotos.values(),
+  ].flat();
+  const fileNameByPath = assignFileNames(restoredPhotos, dependencies.createId);
   const requiredByteCount = estimateRequiredByteCount(archive, fileNameByPath, plan);
   if ((await fileStore.getAvailableByteCount()) < requiredByteCount) {
     throw new RestoreSpaceError(requiredByteCount);
@@ -112,8 +139,10 @@ export async function restoreArchive(
           archive,
           archiveEntries,
           plan,
+          photoRecovery,
           fileNameByPath,
           encoder,
+          payloadCipher: dependencies.payloadCipher,
           lockKey,
           isJournalEmpty: localHeaders.length === 0,
           restoredAt: dependencies.clock.getTime(),
@@ -122,16 +151,13 @@ export async function restoreArchive(
     );
     await storageCleaner.cleanUp([...previousFileNames, ...encoder.convertedPhotos.keys()]);
     return {
-      addedCount: plan.addedCount,
-      updatedCount: plan.updatedCount,
-      unchangedCount: plan.unchangedCount,
+      ...countChanges(scan.entries, plan, photoRecovery),
       skippedCount: scan.skippedCount,
       problems: [...scan.problems, ...problems],
     };
   } catch (cause) {
     await storageCleaner.cleanUp([...fileNameByPath.values(), ...encoder.createdFileNames]);
-    if (cause instanceof StorageFullError)
-      throw new RestoreSpaceError(requiredByteCount, { cause });
-    throw cause;
+    if (!(cause instanceof StorageFullError)) throw cause;
+    throw new RestoreSpaceError(requiredByteCount, { cause });
   }
 }

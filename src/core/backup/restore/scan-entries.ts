@@ -1,4 +1,5 @@
 import type { EntryHeader } from '../../entries/entry-repository';
+import type { Photo } from '../../entries/entry-types';
 import { getMetadata } from '../../entries/record-codec';
 import type { JournalData } from '../archive/manifest';
 import { InvalidBackupError } from '../backup-errors';
@@ -8,7 +9,7 @@ import type { ArchiveEntries } from './archive-entries';
 
 /** What a restore keeps in memory of each entry of the archive. */
 export interface ScannedEntry extends EntryHeader {
-  readonly photoFileNames: readonly string[];
+  readonly photos: readonly Photo[];
 }
 
 export interface ArchiveScan {
@@ -62,8 +63,7 @@ export async function scanEntries(
 
       const entry = await archiveEntries.decodeEntry(record);
       if (entry) {
-        const photoFileNames = entry.content.photos.map((photo) => photo.fileName);
-        entries.push({ ...getMetadata(entry), isProtected, photoFileNames });
+        entries.push({ ...getMetadata(entry), isProtected, photos: entry.content.photos });
       } else if (archiveEntries.hasKey) {
         problems.push({ kind: 'damagedEntry', entryId: id, entryDate, title: null });
       }

@@ -59,18 +59,21 @@ async function addJournalMembers(
 
   await addMember(MANIFEST_PATH, encodeManifest(createdAt, encryption?.credentials ?? null));
   await addMember(README_PATH, encodeText(README_TEXT));
-  const { counts, photoFileNames, problems } = await writeEntries(dependencies.entryRepository, {
-    headers,
-    encryption,
-    storedFileNames,
-    addMember,
-    addReadableCopy: createReadableCopyWriter(dependencies, {
-      addMember,
-      categories,
+  const { counts, problemByPhotoFileName, problems } = await writeEntries(
+    dependencies.entryRepository,
+    {
+      headers,
+      encryption,
       storedFileNames,
-    }),
-    checkpoint: scaleCheckpoint(checkpoint, 0, entriesFraction),
-  });
+      addMember,
+      addReadableCopy: createReadableCopyWriter(dependencies, {
+        addMember,
+        categories,
+        storedFileNames,
+      }),
+      checkpoint: scaleCheckpoint(checkpoint, 0, entriesFraction),
+    },
+  );
   const journalData: JournalData = {
     counts,
     categories,
@@ -79,13 +82,20 @@ async function addJournalMembers(
   await addMember(JOURNAL_PATH, encodeText(JSON.stringify(journalData, null, 2)));
 
   const photosCheckpoint = scaleCheckpoint(checkpoint, entriesFraction, 1);
-  for (const [index, fileName] of [...photoFileNames].entries()) {
-    photosCheckpoint(index / photoFileNames.size);
-    const bytes = await fileStore.readFile(fileName);
-    if (bytes === null) throw new Error(`File ${fileName} was deleted during the backup`);
+  const allProblems = new Set(problems);
+  let photoCount = 0;
+  for (const [index, [fileName, problem]] of [...problemByPhotoFileName].entries()) {
+    photosCheckpoint(index / problemByPhotoFileName.size);
+    // One unreadable file must not prevent every later backup.
+    const bytes = await fileStore.readFile(fileName).catch(() => null);
+    if (bytes === null) {
+      allProblems.add(problem);
+      continue;
+    }
     await addMember(getPhotoPath(fileName), bytes);
+    photoCount += 1;
   }
-  return { ...counts, photoCount: photoFileNames.size, problems };
+  return { ...counts, photoCount, problems: [...allProblems] };
 }
 
 /** Streams the journal to `appendBytes`. Call it inside the write queue, for a consistent snapshot. */

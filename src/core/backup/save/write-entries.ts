@@ -26,8 +26,8 @@ interface WriteEntriesOptions {
 
 interface WrittenEntries {
   readonly counts: EntryCounts;
-  /** The stored files that the records reference. */
-  readonly photoFileNames: ReadonlySet<string>;
+  /** The stored files that the records reference, each with the problem to report if unreadable. */
+  readonly problemByPhotoFileName: ReadonlyMap<string, EntryProblem>;
   readonly problems: readonly EntryProblem[];
 }
 
@@ -87,7 +87,7 @@ export async function writeEntries(
   const { headers, encryption, storedFileNames, addReadableCopy, checkpoint } = options;
   const batchWriter = createBatchWriter(options.addMember);
   const counts = { entryCount: 0, draftCount: 0, protectedCount: 0 };
-  const photoFileNames = new Set<string>();
+  const problemByPhotoFileName = new Map<string, EntryProblem>();
   const omittedIds = new Set<string | null>();
   const problems: EntryProblem[] = [];
 
@@ -109,10 +109,10 @@ export async function writeEntries(
     if (record.isProtected) counts.protectedCount += 1;
     const fileNames = getPhotoFileNames(record);
     const existingNames = fileNames.filter((fileName) => storedFileNames.has(fileName));
-    for (const fileName of existingNames) photoFileNames.add(fileName);
-    if (existingNames.length < fileNames.length)
-      problems.push(createProblem('missingPhoto', record));
+    const missingPhotoProblem = createProblem('missingPhoto', record);
+    for (const fileName of existingNames) problemByPhotoFileName.set(fileName, missingPhotoProblem);
+    if (existingNames.length < fileNames.length) problems.push(missingPhotoProblem);
   }
   await batchWriter.flushLines();
-  return { counts, photoFileNames, problems };
+  return { counts, problemByPhotoFileName, problems };
 }
