@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     padding: 16,
-    backgroundColor: '#8D8E87',
+    backgroundColor: '#A9AAA2',
   },
   frame: {
     width: 390,

@@ -7,6 +7,7 @@ const previewOptionsSchema = z.object({
   journal: z.enum(['empty', 'sample', 'large']).catch('empty'),
   photoPermission: z.enum(['granted', 'denied']).catch('granted'),
   storage: z.enum(['available', 'full']).catch('available'),
+  content: z.enum(['intact', 'damaged']).catch('intact'),
   keyDerivation: z.enum(['native', 'javascript']).catch('native'),
   database: z.enum(['normal', 'slow', 'failing', 'newer', 'unreadable']).catch('normal'),
 });

@@ -143,3 +143,13 @@ test('an entry keeps its date in another time zone', async ({ page, preview }) =
   await getButton(page, 'Edit').click();
   await expect(getButton(page, /^Date: .* 1 Jan 2023$/)).toBeVisible();
 });
+
+test('Enter in the title moves on to the body', async ({ page, preview }) => {
+  await preview.open('/editor/new');
+  await getField(page, 'Title').fill('Beach day');
+
+  await page.keyboard.press('Enter');
+
+  await expect(getField(page, 'Body')).toBeFocused();
+  await expect(getField(page, 'Title')).toHaveValue('Beach day');
+});

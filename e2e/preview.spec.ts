@@ -27,6 +27,24 @@ test('a wide window shows the app at the width of a phone', async ({ page, previ
   expect(await page.getByRole('tablist').boundingBox()).toMatchObject({ x: 445, width: 390 });
 });
 
+test('a wide window links to the sample journal', async ({ page, preview }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await preview.open();
+
+  await page.getByRole('link', { name: 'the sample journal' }).click();
+
+  await expect(page.getByText('Up to the pass')).toBeVisible();
+});
+
+test('the mouse wheel scrolls a row sideways', async ({ page, preview }) => {
+  await preview.open('/editor/new?start=canvas');
+  await page.getByRole('radio', { name: 'Blue' }).hover();
+
+  await page.mouse.wheel(0, 400);
+
+  await expect(page.getByRole('radio', { name: 'White' })).toBeInViewport();
+});
+
 test('a second tab starts when the first one closes', async ({ page, preview, context }) => {
   await preview.open();
   const secondPage = await context.newPage();

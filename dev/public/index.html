@@ -25,6 +25,25 @@
         text-align: center;
       }
 
+      .caption {
+        position: fixed;
+        top: 50%;
+        left: calc(50% + 240px);
+        width: 200px;
+        transform: translateY(-50%);
+        font:
+          15px/1.5 system-ui,
+          sans-serif;
+        color: #111713;
+      }
+      .caption a {
+        color: inherit;
+      }
+      @media (max-width: 900px) {
+        .caption {
+          display: none;
+        }
+      }
       /* As on a phone: inputs grow with their text and have no focus ring; scrollbars take no space. */
       textarea {
         field-sizing: content;
@@ -46,5 +65,13 @@
   </head>
   <body>
     <div id="root"></div>
+    <aside class="caption">
+      <strong>Browser preview</strong>
+      <p>The mouse stands in for a finger, and another tab for leaving the app.</p>
+      <p>
+        Open <a href="/?journal=sample">the sample journal</a> or
+        <a href="/?journal=empty">your own</a>.
+      </p>
+    </aside>
   </body>
 </html>

@@ -1,6 +1,6 @@
 import { StorageFullError } from '@/core/errors';
 import type { FileStore } from '@/core/platform/file-store';
-import type { ClosableSqlConnection } from '@/infrastructure/database/sql-connection';
+import type { ClosableSqlConnection, SqlValue } from '@/infrastructure/database/sql-connection';
 
 import { getPreviewOptions } from '../preview-options';
 
@@ -19,7 +19,17 @@ async function waitWhileDatabaseIsSlow(): Promise<void> {
   }
 }
 
-/** Applies the `database` and `storage` options. The stored data is never changed by a fault. */
+function truncatePayload<Row>(row: Row): Row {
+  const { cipherPayload } = row as { cipherPayload?: Uint8Array | null };
+  return cipherPayload ? { ...row, cipherPayload: cipherPayload.slice(1) } : row;
+}
+
+/** Maps `fileName` to the name of a missing file while the `content` option is `damaged`. */
+function resolveFileName(fileName: string): string {
+  return getPreviewOptions().content === 'damaged' ? `missing-${fileName}` : fileName;
+}
+
+/** Applies the `database`, `storage` and `content` options. No fault changes stored data. */
 export function injectDatabaseFaults(connection: ClosableSqlConnection): ClosableSqlConnection {
   return {
     ...connection,
@@ -31,8 +41,8 @@ export function injectDatabaseFaults(connection: ClosableSqlConnection): Closabl
       return connection.runStatement(sql, parameters);
     },
 
-    async selectRows(sql, parameters) {
-      const { database } = getPreviewOptions();
+    async selectRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]> {
+      const { database, content } = getPreviewOptions();
       if (database === 'unreadable') throw new Error('Error code 26: file is not a database');
       if (database === 'newer' && sql.includes('user_version')) {
         return connection.selectRows(`SELECT ${NEWER_SCHEMA_VERSION} AS user_version`);
@@ -41,12 +51,13 @@ export function injectDatabaseFaults(connection: ClosableSqlConnection): Closabl
         if (database === 'failing') throw new Error('Error code 10: disk I/O error');
         await waitWhileDatabaseIsSlow();
       }
-      return connection.selectRows(sql, parameters);
+      const rows = await connection.selectRows<Row>(sql, parameters);
+      return content === 'damaged' ? rows.map(truncatePayload) : rows;
     },
   };
 }
 
-/** Applies the `storage` option. */
+/** Applies the `storage` and `content` options. */
 export function injectFileFaults(fileStore: FileStore): FileStore {
   return {
     ...fileStore,
@@ -55,6 +66,10 @@ export function injectFileFaults(fileStore: FileStore): FileStore {
       if (getPreviewOptions().storage === 'full') throw new StorageFullError();
       return fileStore.writeFile(fileName, bytes);
     },
+
+    readFile: (fileName) => fileStore.readFile(resolveFileName(fileName)),
+
+    getFileUri: (fileName) => fileStore.getFileUri(resolveFileName(fileName)),
 
     async getAvailableByteCount() {
       return getPreviewOptions().storage === 'full' ? 0 : fileStore.getAvailableByteCount();

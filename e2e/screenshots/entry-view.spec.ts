@@ -1,6 +1,8 @@
+import sampleLock from '../../dev/sample/sample-lock.json';
+import { CanvasDriver } from '../support/canvas-driver';
 import { test } from '../support/fixtures';
 import { getButton, getField } from '../support/locators';
-import { setPasswordLock } from '../support/lock-steps';
+import { setPasswordLock, submitPassword } from '../support/lock-steps';
 
 const PASSWORD = 'correct horse';
 
@@ -71,4 +73,45 @@ test('a protected entry', async ({ page, preview, captureScreenshot }) => {
   await getButton(page, /^Protected entry/).click();
   await getButton(page, 'Photo 1 of 2').waitFor();
   await captureScreenshot('entry-view-protected');
+});
+
+test('missing photos and a damaged entry', async ({ page, preview, captureScreenshot }) => {
+  await preview.open('/', { journal: 'sample', content: 'damaged' });
+  await getButton(page, /^Protected entry/)
+    .first()
+    .click();
+  await submitPassword(page, sampleLock.password);
+  await page.getByText('Damaged entry').waitFor();
+  await captureScreenshot('entry-view-damaged');
+  await getButton(page, 'Back').click();
+  await captureScreenshot('home-missing-thumbnails');
+
+  await getButton(page, /^Up to the pass/).click();
+  await getButton(page, 'Photo 1 of 3').waitFor();
+  await captureScreenshot('entry-view-missing-photos');
+  await getButton(page, 'Photo 1 of 3').click();
+  await captureScreenshot('entry-view-photo-viewer-missing');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Edit').click();
+  await new CanvasDriver(page).open();
+  await captureScreenshot('canvas-missing-photos');
+});
+
+test('right-to-left text', async ({ page, preview, captureScreenshot }) => {
+  await preview.open('/editor/new');
+  await getField(page, 'Title').fill('يوم على الشاطئ');
+  await getField(page, 'Tags').fill('بحر, trip,');
+  await getField(page, 'Body').fill(
+    'كان الماء باردًا والرمل دافئًا، وبقينا حتى غابت الشمس خلف القوارب.\n\nThen the last bus home.',
+  );
+  await captureScreenshot('editor-right-to-left');
+  await getButton(page, 'Save').click();
+
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByRole('searchbox').fill('شاط');
+  await page.getByTestId('highlight').waitFor();
+  await captureScreenshot('search-right-to-left');
+  await page.getByTestId('highlight').click();
+  await getButton(page, 'Edit').waitFor();
+  await captureScreenshot('entry-view-right-to-left');
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import sampleLock from '../../dev/sample/sample-lock.json';
 import { downloadBackup, getDialog } from './backup-steps';
@@ -29,14 +29,15 @@ async function visitSheet(
   await page.getByTestId('scrim').waitFor({ state: 'detached' });
 }
 
-/** Opens a stack screen with the button `buttonName`, reports it, and goes back. */
+/** Opens a screen with the button `buttonName`, reports it once `content` shows, and goes back. */
 async function visitStackScreen(
   { page, onScreen }: TourContext,
   buttonName: string | RegExp,
   screenName: string,
+  content: Locator,
 ): Promise<void> {
   await getButton(page, buttonName).click();
-  await getButton(page, 'Back').waitFor();
+  await content.first().waitFor();
   await onScreen(screenName);
   await getButton(page, 'Back').click();
 }
@@ -46,14 +47,19 @@ async function visitTabs(context: TourContext): Promise<void> {
   await preview.open('/', { journal: 'sample' });
   await getButton(page, /^Up to the pass/).waitFor();
   await onScreen('home');
-  await visitStackScreen(context, /^Drafts/, 'drafts');
-  await visitStackScreen(context, 'All entries', 'all-entries');
+  await visitStackScreen(context, /^Drafts/, 'drafts', getButton(page, /^Delete draft/));
+  await visitStackScreen(
+    context,
+    'All entries',
+    'all-entries',
+    page.getByRole('heading', { name: /\d{4}$/ }),
+  );
 
   await page.getByRole('tab', { name: 'Calendar' }).click();
-  await page.getByText(/^Mostly|\d entr(y|ies)$/).waitFor();
+  await page.getByText(/^Mostly/).waitFor();
   await onScreen('calendar');
   await visitSheet(context, /choose month and year/, 'month-picker');
-  await visitStackScreen(context, 'Moods', 'moods');
+  await visitStackScreen(context, 'Moods', 'moods', page.getByText(/days? written/));
 
   await page.getByRole('tab', { name: 'Search' }).click();
   await page.getByText('Most used tags').waitFor();
@@ -72,7 +78,7 @@ async function visitTabs(context: TourContext): Promise<void> {
   await page.getByText(/^Photos \d/).waitFor();
   await onScreen('settings');
   await visitSheet(context, /^Appearance/, 'appearance');
-  await visitStackScreen(context, /^Lock/, 'lock-settings');
+  await visitStackScreen(context, /^Lock/, 'lock-settings', getButton(page, /^Change lock/));
   await getButton(page, /^Backup/).click();
   await getButton(page, 'Save a backup').waitFor();
   await onScreen('backup');
@@ -96,6 +102,7 @@ async function visitEntry(context: TourContext): Promise<void> {
   await getButton(page, 'Photo 1 of 3').waitFor();
   await onScreen('entry-view');
   await getButton(page, 'Photo 2 of 3').click();
+  await getButton(page, 'Close').waitFor();
   await onScreen('photo-viewer');
   await getButton(page, 'Close').click();
   await getButton(page, 'More').click();

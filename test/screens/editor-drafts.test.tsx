@@ -39,6 +39,29 @@ describe('drafts', () => {
     expect((await loadLatestDraft(restartedApp)).content.body).toBe('abc');
   });
 
+  it.each([
+    ['before', 0],
+    ['after', AUTOSAVE_DELAY_MS],
+  ])('says where the text is when the editor is left %s the autosave', async (_timing, delayMs) => {
+    const app = await openNewEntry();
+    await fillField('Body', 'abc');
+    await app.advanceTime(delayMs);
+
+    await pressButton(app, 'Back');
+
+    expect(await screen.findByText('Kept in Drafts')).toBeOnTheScreen();
+  });
+
+  it('mentions no draft when an untouched editor is left', async () => {
+    const app = await openNewEntry();
+    await screen.findByLabelText('Body');
+
+    await pressButton(app, 'Back');
+    await waitForPathname(app, '/');
+
+    expect(screen.queryByText('Kept in Drafts')).toBeNull();
+  });
+
   it('keeps a half-typed tag when the editor is left', async () => {
     const app = await openNewEntry();
     await fillField('Tags', 'hiki');

@@ -41,6 +41,19 @@ describe('reading', () => {
     }
   });
 
+  it('aligns a right-to-left title to the right', async () => {
+    await openEntry({ title: 'يوم على الشاطئ' });
+
+    expect(await screen.findByText('يوم على الشاطئ')).toHaveStyle({ textAlign: 'right' });
+  });
+
+  it('aligns each paragraph by its own direction', async () => {
+    await openEntry({ body: 'יום בים\nThen home.' });
+
+    expect(await screen.findByText('יום בים')).toHaveStyle({ textAlign: 'right' });
+    expect(screen.getByText('Then home.')).not.toHaveStyle({ textAlign: 'right' });
+  });
+
   it('searches for a tapped tag', async () => {
     const app = await openEntry({ tags: ['trip'] });
 

@@ -7,7 +7,7 @@ import { BARE_INPUT_STYLE } from '@/shared/components/text-field';
 import { useTheme } from '@/shared/theme/theme-provider';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/shared/theme/tokens';
-import { COMPACT_MAX_FONT_SCALE, TEXT_VARIANTS } from '@/shared/theme/typography';
+import { COMPACT_MAX_FONT_SCALE, getSingleLineInputStyle } from '@/shared/theme/typography';
 
 interface SearchFieldProps {
   readonly text: string;
@@ -79,8 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   input: {
     ...BARE_INPUT_STYLE,
-    fontFamily: TEXT_VARIANTS.control.fontFamily,
-    fontSize: TEXT_VARIANTS.control.fontSize,
+    ...getSingleLineInputStyle('control'),
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,

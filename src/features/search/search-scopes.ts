@@ -16,7 +16,8 @@ export const SCOPE_TEXTS: Readonly<Record<SearchScope, ScopeTexts>> = {
     label: 'Titles & tags',
     placeholder: 'Title, tag or category',
     introduction: 'Type two or more letters of a title, a tag or a category.',
-    noMatchMessage: 'No title, tag or category has these words.',
+    noMatchMessage:
+      'No title, tag or category has these words. Protected entries match by category only.',
     switchLabel: 'Search titles & tags',
   },
   text: {

@@ -4,7 +4,7 @@ import { TextInput, View, type TextStyle } from 'react-native';
 import { useTheme } from '../theme/theme-provider';
 import { createThemedStyles } from '../theme/themed-styles';
 import { RADII, SPACING } from '../theme/tokens';
-import { getMaxFontScale, TEXT_VARIANTS } from '../theme/typography';
+import { getMaxFontScale, getSingleLineInputStyle } from '../theme/typography';
 import { FieldError } from './field-error';
 import { Text } from './text';
 
@@ -94,13 +94,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   disabledFrame: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
   input: {
     ...BARE_INPUT_STYLE,
+    ...getSingleLineInputStyle('control'),
     flex: 1,
     minWidth: 0,
     minHeight: 50,
     paddingHorizontal: 14,
     color: colors.textPrimary,
-    // Without the variant's line height, which misplaces single-line input text on iOS.
-    fontFamily: TEXT_VARIANTS.control.fontFamily,
-    fontSize: TEXT_VARIANTS.control.fontSize,
   },
 }));

@@ -35,6 +35,12 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Omits the variant's line height, which misplaces the text of a single-line input on iOS. */
+export function getSingleLineInputStyle(variant: TextVariant): TextStyle {
+  const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
+  return { fontFamily, fontSize };
+}
+
 /** The text scale limit for labels in fixed grids and bars, where text cannot wrap. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 

@@ -4,7 +4,12 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { sanitizeText } from '@/core/text/text-input';
 import { BARE_INPUT_STYLE } from '@/shared/components/text-field';
 import { useTheme } from '@/shared/theme/theme-provider';
-import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from '@/shared/theme/typography';
+import {
+  getMaxFontScale,
+  getSingleLineInputStyle,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/shared/theme/typography';
 
 export type InputHandle = ComponentRef<typeof TextInput>;
 
@@ -24,6 +29,9 @@ export function BareInput({
   ...inputProps
 }: BareInputProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const textStyle = inputProps.multiline
+    ? TEXT_VARIANTS[variant]
+    : getSingleLineInputStyle(variant);
   return (
     <TextInput
       aria-label={label}
@@ -33,7 +41,7 @@ export function BareInput({
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.accent}
       onChangeText={(text) => onChangeText(sanitizeText(text))}
-      style={[BARE_INPUT_STYLE, TEXT_VARIANTS[variant], { color: colors.textPrimary }, style]}
+      style={[BARE_INPUT_STYLE, textStyle, { color: colors.textPrimary }, style]}
       {...inputProps}
     />
   );

@@ -38,6 +38,8 @@ export function TitleField({
         multiline
         scrollEnabled={false}
         submitBehavior="submit"
+        // Renderers without `submitBehavior` submit a multiline input only with this prop.
+        blurOnSubmit
         returnKeyType="next"
         onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
         onSubmitEditing={onSubmit}

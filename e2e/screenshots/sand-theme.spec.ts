@@ -1,0 +1,23 @@
+import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { SCREEN_TOURS } from '../support/screen-tours';
+import { captureStableScreenshot, emulatePhone, PHONES } from '../support/screenshot-variants';
+
+test.slow();
+
+for (const tourName of ['the tabs', 'an entry'] as const) {
+  test(`${tourName} in the Sand theme on a large phone`, async ({ page, preview, touch }) => {
+    await emulatePhone(page, await page.context().newCDPSession(page), PHONES.large);
+    await preview.open('/settings', { journal: 'sample' });
+    await getButton(page, /^Appearance/).click();
+    await page.getByRole('radio', { name: 'Sand' }).click();
+    await expect(page.getByRole('radio', { name: 'Sand' })).toBeChecked();
+
+    await SCREEN_TOURS[tourName]({
+      page,
+      preview,
+      touch,
+      onScreen: (screenName) => captureStableScreenshot(page, `sand-${screenName}.png`),
+    });
+  });
+}
