@@ -27,7 +27,11 @@ export function JournalProvider({ journal, children }: JournalProviderProps): Re
         journal.lifecycle.handleAppStatus(status);
       }
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // The journal outlives an Android activity, and no longer learns the app's status.
+      journal.lock.lock();
+    };
   }, [journal]);
 
   return (

@@ -17,11 +17,21 @@ interface JournalStartup {
   readonly retry: () => void;
 }
 
+/**
+ * Android can destroy the activity and mount the app again in the same JavaScript runtime, as when
+ * the text size changes. A second journal would clean up files that the first is still writing.
+ */
+const journalByDependencies = new WeakMap<AppDependencies, Promise<Journal>>();
+
 async function startJournal(dependencies: AppDependencies): Promise<StartupResult> {
+  const pendingJournal =
+    journalByDependencies.get(dependencies) ??
+    openJournal({ ...dependencies, imageRenderer: skiaImageRenderer });
+  journalByDependencies.set(dependencies, pendingJournal);
   try {
-    const journal = await openJournal({ ...dependencies, imageRenderer: skiaImageRenderer });
-    return { status: 'ready', journal };
+    return { status: 'ready', journal: await pendingJournal };
   } catch (error) {
+    journalByDependencies.delete(dependencies);
     return { status: 'failed', error };
   }
 }
