@@ -62,6 +62,7 @@ export function useStageGesture(values: StageValues, stageSize: Size): PanGestur
   const store = useEditorStore();
   const tool = useEditorState((state) => state.tool);
   const isFull = useEditorState((state) => isPageFull(state.page));
+  const isEditingText = useEditorState((state) => state.textEdit !== null);
   const { gesture, viewport, selection } = values;
 
   const runCommand = (command: GestureCommand): void => {
@@ -88,11 +89,13 @@ export function useStageGesture(values: StageValues, stageSize: Size): PanGestur
     applyStep(values, cancelGesture(gesture.get()), runCommand);
   };
 
-  // The pan claims the touches. Its raw touch events have no activation threshold, so ink starts at
-  // the touch-down point, and one state machine sees every finger.
+  // Raw touch events have no activation threshold, so ink starts at the touch-down point, and one
+  // state machine sees every finger. The pan has no `minDistance`: on iOS, with any activation
+  // criterion, each new finger raises the recognizer's minimum touch count to 20.
   return usePanGesture({
     testID: 'canvas-gesture',
-    minDistance: 0,
+    // On Android, touches reach this gesture through the transparent text editing layer.
+    enabled: !isEditingText,
     onTouchesDown: ({ changedTouches }) => {
       'worklet';
       applyStep(values, applyPointersDown(gesture.get(), changedTouches, getContext()), runCommand);

@@ -86,7 +86,8 @@ export function StripItem(props: StripItemProps): ReactElement {
 
   const gesture = usePanGesture({
     testID: `page-drag-${index}`,
-    activateAfterLongPress: isStripScrollable ? LONG_PRESS_MS : 0,
+    // On iOS, 0 activates the drag on touch-down, which cancels the thumbnail's press.
+    activateAfterLongPress: isStripScrollable ? LONG_PRESS_MS : undefined,
     onBegin: ({ absoluteX }) => {
       'worklet';
       grabOffset.set(absoluteX - (index * SLOT_WIDTH - scrollX.get()));

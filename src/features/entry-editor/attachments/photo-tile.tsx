@@ -80,9 +80,10 @@ export function PhotoTile({
     };
   });
 
+  // The detector is inside the translated view, because its native frame ignores a child's transform.
   return (
-    <GestureDetector gesture={drag}>
-      <Animated.View style={[styles.position, positionStyle]}>
+    <Animated.View style={[styles.position, positionStyle]}>
+      <GestureDetector gesture={drag}>
         <Pressable
           aria-label={formatPhotoLabel(index, photoCount)}
           accessibilityHint="Move or remove it"
@@ -91,8 +92,8 @@ export function PhotoTile({
         >
           {isOnScreen && <PhotoImage photo={photo} />}
         </Pressable>
-      </Animated.View>
-    </GestureDetector>
+      </GestureDetector>
+    </Animated.View>
   );
 }
 
