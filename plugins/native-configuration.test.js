@@ -101,6 +101,13 @@ describe('Android', () => {
     expect(section.exclude).toContainEqual({ $: { domain: 'file', path: '.' } });
   });
 
+  // A mirrored layout would move the canvas's overlays away from the page coordinates they mark.
+  it('keeps the layout left-to-right in a right-to-left locale', () => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+
+    expect(application.$['android:supportsRtl']).toBe('false');
+  });
+
   it('has a monochrome launcher icon', () => {
     const iconXml = readOutputFile('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml');
 
@@ -113,6 +120,10 @@ describe('iOS', () => {
     const usageKeys = readOutputFile('ios/Inkfold/Info.plist').match(/NS\w+UsageDescription/g);
 
     expect(usageKeys).toEqual(['NSPhotoLibraryUsageDescription']);
+  });
+
+  it('keeps the layout left-to-right in a right-to-left locale', () => {
+    expect(readOutputFile('ios/Inkfold/Info.plist')).toMatch(/_supportsRTL<\/key>\s*<false\/>/);
   });
 
   it('does not show Documents in the Files app', () => {

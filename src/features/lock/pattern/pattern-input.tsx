@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
@@ -142,8 +142,7 @@ const styles = StyleSheet.create({
   input: { gap: SPACING.sm },
   grid: {
     alignSelf: 'center',
-    // Dot 0 stays on the left in a right-to-left layout, as touch coordinates do.
-    flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row',
+    flexDirection: 'row',
     flexWrap: 'wrap',
   },
   dimmed: { opacity: 0.4 },
