@@ -6,6 +6,9 @@ import { FONT_FAMILIES } from '../theme/fonts';
 import { useTheme } from '../theme/theme-provider';
 import { ICON_GLYPHS, type IconName } from './icon-glyphs';
 
+/** The font's ascent plus descent, in em. In a shorter line, iOS draws the glyph off centre. */
+const FONT_LINE_HEIGHT = 1.2;
+
 interface IconProps {
   readonly name: IconName;
   readonly size?: number;
@@ -17,7 +20,10 @@ interface IconProps {
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, size = 22, color = 'textSecondary', tint }: IconProps): ReactElement {
   const { colors } = useTheme();
-  const sizeStyle = { width: size, height: size, fontSize: size, lineHeight: size };
+  const lineHeight = size * FONT_LINE_HEIGHT;
+  // The negative margin makes the icon occupy a square of `size`.
+  const marginVertical = (size - lineHeight) / 2;
+  const sizeStyle = { width: size, height: lineHeight, marginVertical, fontSize: size, lineHeight };
   return (
     <Text
       aria-hidden
