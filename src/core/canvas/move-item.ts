@@ -4,6 +4,7 @@ export function moveItem<Item>(
   fromIndex: number,
   toIndex: number,
 ): readonly Item[] {
+  'worklet';
   if (fromIndex === toIndex || !(fromIndex in items) || !(toIndex in items)) return items;
   const movedItems = [...items];
   movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));

@@ -1,8 +1,7 @@
+import { moveItem } from '@/core/canvas/move-item';
 import { isPhotoOnPages, removePhotoFromPages } from '@/core/canvas/page-photos';
 import type { EditorSession } from '@/core/editor/editor-types';
 import { confirmAction } from '@/shared/feedback/feedback';
-
-import { moveItem } from './move-item';
 
 export function movePhoto(session: EditorSession, photoId: string, toIndex: number): void {
   const photos = session.getState().content?.photos ?? [];

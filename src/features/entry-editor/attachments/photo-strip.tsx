@@ -25,7 +25,7 @@ export function PhotoStrip({ photos }: { readonly photos: readonly Photo[] }): R
   const selectedPhoto = photos.find((photo) => photo.id === selectedPhotoId);
   const lastVisibleIndex = firstVisibleIndex + Math.ceil(windowWidth / TILE_STRIDE);
 
-  const displayedOrder = useSharedValue(photos.map((photo) => photo.id));
+  const displayedOrder = useSharedValue<readonly string[]>(photos.map((photo) => photo.id));
   useEffect(() => {
     displayedOrder.set(photos.map((photo) => photo.id));
   }, [displayedOrder, photos]);

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { moveItem } from '@/core/canvas/move-item';
 import type { Photo } from '@/core/entries/entry-types';
 import { PhotoImage } from '@/features/photos/photo-image';
 import { formatPhotoLabel } from '@/features/photos/photo-label';
@@ -16,8 +17,6 @@ import { Pressable } from '@/shared/components/pressable';
 import { playHaptic } from '@/shared/haptics';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
 import { MOTION_DURATION_MS, RADII, SPACING } from '@/shared/theme/tokens';
-
-import { moveItem } from './move-item';
 
 export const TILE_SIZE = 81;
 export const TILE_STRIDE = TILE_SIZE + SPACING.sm;
@@ -28,7 +27,7 @@ interface PhotoTileProps {
   readonly index: number;
   readonly photoCount: number;
   /** The photo ids from left to right. A drag changes it before the session learns the result. */
-  readonly displayedOrder: SharedValue<string[]>;
+  readonly displayedOrder: SharedValue<readonly string[]>;
   /** An off-screen tile holds no image, so that it is neither decoded nor decrypted. */
   readonly isOnScreen: boolean;
   readonly onPress: () => void;
