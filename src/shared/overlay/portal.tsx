@@ -28,7 +28,11 @@ function setPortalContent(id: string, content: PortalContent | null): void {
   usePortalStore.setState({ contentById });
 }
 
-/** Renders `children` in PortalHost, where only the contexts above the host are available. */
+/**
+ * Renders `children` in PortalHost, where only the contexts above the host are available.
+ * They update one commit late, so keep a TextInput's value in a component among them: on a phone,
+ * a late `value` is written back to the native input and moves the caret.
+ */
 export function Portal({
   layer = 'modal',
   isBlocking = layer !== 'toast',

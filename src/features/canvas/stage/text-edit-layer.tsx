@@ -9,6 +9,7 @@ import { BARE_INPUT_STYLE } from '@/shared/components/text-field';
 import { useBackHandler } from '@/shared/overlay/use-back-handler';
 import { THEMES } from '@/shared/theme/colors';
 import { FONT_FAMILIES } from '@/shared/theme/fonts';
+import { useTheme } from '@/shared/theme/theme-provider';
 import { MOTION_DURATION_MS, SPACING } from '@/shared/theme/tokens';
 
 import { TextStyleOptions } from '../controls/text-style-options';
@@ -34,6 +35,7 @@ export function TextEditLayer({
   scrollOffset,
 }: TextEditLayerProps): ReactElement {
   const store = useEditorStore();
+  const { isDark } = useTheme();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -77,6 +79,7 @@ export function TextEditLayer({
             autoFocus
             multiline
             allowFontScaling={false}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholder="Write something"
             placeholderTextColor={textTertiary}
             cursorColor={accent}
