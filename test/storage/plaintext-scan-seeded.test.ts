@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import type { Journal } from '@/core/journal';
 
 import { createUnlockedJournal, saveTestEntry, TEST_SECRET } from '../support/builders';
+import { FAST_KDF_OPTIONS } from '../support/fast-kdf';
 import {
   ALL_MARKED_FIELDS,
   createMarkedBody,
@@ -16,6 +17,7 @@ const RUN_COUNT = 40;
 const ENTRY_COUNT = 400;
 const EDIT_COUNT = 600;
 const PROTECTED_COUNT = 40;
+const DEVICE_OPTIONS = { ...FAST_KDF_OPTIONS, cachesStatements: true };
 
 // Bodies that grow and shrink make SQLite move rows between pages, which leaves stale copies.
 const markerCountArbitrary = fc.oneof(
@@ -40,7 +42,7 @@ let sourceDevice: TestDevice;
 const entryIds: string[] = [];
 
 beforeAll(async () => {
-  const { journal, device } = await createUnlockedJournal();
+  const { journal, device } = await createUnlockedJournal(DEVICE_OPTIONS);
   const markerCounts = fc.sample(fc.noBias(markerCountArbitrary), {
     seed: 0,
     numRuns: ENTRY_COUNT,
@@ -53,9 +55,15 @@ beforeAll(async () => {
 });
 
 async function openCopyOfJournal(): Promise<TestJournal> {
-  const device = createTestDevice({ databaseBytes: sourceDevice.getDatabaseBytes() });
+  const device = createTestDevice({
+    ...DEVICE_OPTIONS,
+    databaseBytes: sourceDevice.getDatabaseBytes(),
+  });
   sourceDevice.files.forEach((bytes, fileName) => device.files.set(fileName, bytes));
   const journal = await launchJournal(device);
+  // Only the database file is scanned, and these settings do not change its bytes.
+  await device.executeSql('PRAGMA journal_mode = MEMORY');
+  await device.executeSql('PRAGMA locking_mode = EXCLUSIVE');
   await journal.lock.unlock(TEST_SECRET.value);
   return { journal, device };
 }

@@ -13,6 +13,8 @@ import { TestClock } from './test-clock';
 export interface TestDeviceOptions {
   /** The content of an existing database file. */
   readonly databaseBytes?: Uint8Array;
+  /** Speeds up a test that repeats the same SQL thousands of times. */
+  readonly cachesStatements?: boolean;
   /** Replaces individual fakes, such as `imageRenderer` or `pickersReportBackground`. */
   readonly overrides?: Partial<JournalDependencies>;
 }
@@ -102,7 +104,7 @@ export class TestDevice {
     checkWriteStep: (stepKind: WriteStepKind) => void,
   ): Promise<ClosableSqlConnection> {
     this.closeConnection();
-    const connection = await openSqlJsConnection(this.closedDatabaseBytes);
+    const connection = await openSqlJsConnection(this.closedDatabaseBytes, this.options);
     this.connection = connection;
     return {
       executeScript: async (sql) => {

@@ -7,10 +7,10 @@ import { MOODS, WEATHERS } from './entry-types';
 export const idSchema = z.uuid();
 export const localDateSchema = z.iso.date('Choose a valid date.');
 
-export const titleSchema = createTextSchema('A title', LIMITS.titleLength);
-export const bodySchema = createTextSchema('An entry’s text', LIMITS.bodyLength);
-export const tagSchema = createTextSchema('A tag', LIMITS.tagLength).min(1, 'A tag needs a name.');
-export const tagsSchema = z
+const titleSchema = createTextSchema('A title', LIMITS.titleLength);
+const bodySchema = createTextSchema('An entry’s text', LIMITS.bodyLength);
+const tagSchema = createTextSchema('A tag', LIMITS.tagLength).min(1, 'A tag needs a name.');
+const tagsSchema = z
   .array(tagSchema)
   .max(LIMITS.tagsPerEntry, `An entry can have up to ${LIMITS.tagsPerEntry} tags.`);
 
@@ -26,9 +26,9 @@ export const entryFieldsSchema = z.object({
 
 export const PHOTO_LIMIT_MESSAGE = `An entry can have up to ${LIMITS.photosPerEntry} photos.`;
 
-export const fileNameSchema = z.string().regex(/^[0-9a-f-]{36}\.(jpg|png|enc)$/);
+const fileNameSchema = z.string().regex(/^[0-9a-f-]{36}\.(jpg|png|enc)$/);
 
-export const photoSchema = z.object({
+const photoSchema = z.object({
   id: idSchema,
   fileName: fileNameSchema,
   format: z.enum(['jpeg', 'png']),

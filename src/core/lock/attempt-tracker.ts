@@ -5,7 +5,7 @@ const FAILURES_BEFORE_BACKOFF = 5;
 const FIRST_BACKOFF_MS = 30_000;
 const MAX_BACKOFF_MS = 15 * 60_000;
 
-export function getBackoffDelayMs(failedAttempts: number): number {
+function getBackoffDelayMs(failedAttempts: number): number {
   if (failedAttempts < FAILURES_BEFORE_BACKOFF) return 0;
   const doublingCount = failedAttempts - FAILURES_BEFORE_BACKOFF;
   return Math.min(FIRST_BACKOFF_MS * 2 ** doublingCount, MAX_BACKOFF_MS);

@@ -3,7 +3,7 @@ import type { EntrySummary, ListCursor, SummaryPage } from '@/core/lists/entry-l
 import { ALWAYS_TRUE, createPlaceholders, type SqlCondition } from './sql-condition';
 import type { SqlValue } from './sql-connection';
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 /** One row more than a page, which tells whether a next page exists. */
 export const PAGE_ROW_LIMIT = PAGE_SIZE + 1;

@@ -19,10 +19,12 @@ const MIGRATIONS: readonly Migration[] = [
 
 // The journal mode stays at its default, because a WAL file retains deleted plaintext.
 // `temp_store` keeps the copy that VACUUM makes out of temporary files.
+// `cache_size` is in KiB, and keeps the text that each search keystroke scans in memory.
 const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;
 `;
 
 async function readSchemaVersion(connection: SqlConnection): Promise<number> {

@@ -5,7 +5,7 @@ import { getMetadata } from '@/core/entries/record-codec';
 import { readPages } from './canvas-rows';
 import type { SqlConnection } from './sql-connection';
 import { JSON_LIST, selectValues } from './sql-statements';
-import { readTagNames } from './tag-rows';
+import { TAGS_JSON_COLUMN } from './tag-rows';
 
 interface EntryRow extends EntryMetadata {
   readonly entryDate: string;
@@ -17,7 +17,16 @@ interface EntryRow extends EntryMetadata {
   readonly thumbnailFileName: string | null;
   readonly nonce: Uint8Array | null;
   readonly cipherPayload: Uint8Array | null;
+  readonly tagsJson: string;
+  readonly hasPhotos: number;
+  readonly hasPages: number;
 }
+
+// A backup reads every entry, and most of them need only this one statement.
+const SELECT_ENTRY = `SELECT *, ${TAGS_JSON_COLUMN},
+  EXISTS (SELECT 1 FROM Photo WHERE entryId = Entry.id) AS hasPhotos,
+  EXISTS (SELECT 1 FROM CanvasPage WHERE entryId = Entry.id) AS hasPages
+  FROM Entry WHERE id = ?`;
 
 export function readFileNames(
   connection: SqlConnection,
@@ -42,9 +51,7 @@ export async function readEntryRecord(
   connection: SqlConnection,
   entryId: string,
 ): Promise<EntryRecord | null> {
-  const [row] = await connection.selectRows<EntryRow>('SELECT * FROM Entry WHERE id = ?', [
-    entryId,
-  ]);
+  const [row] = await connection.selectRows<EntryRow>(SELECT_ENTRY, [entryId]);
   if (!row) return null;
   const { entryDate, categoryId, nonce, cipherPayload } = row;
   if (nonce && cipherPayload) {
@@ -63,9 +70,9 @@ export async function readEntryRecord(
       mood: row.mood,
       weather: row.weather,
       body: row.body ?? '',
-      tags: await readTagNames(connection, entryId),
-      photos: await readPhotos(connection, entryId),
-      pages: await readPages(connection, entryId),
+      tags: JSON.parse(row.tagsJson) as string[],
+      photos: row.hasPhotos ? await readPhotos(connection, entryId) : [],
+      pages: row.hasPages ? await readPages(connection, entryId) : [],
     },
   };
 }

@@ -47,7 +47,7 @@ CREATE INDEX EntryByCategory ON Entry (categoryId, status, entryDate, createdAt,
 CREATE INDEX EntryByMonthDay ON Entry (status, substr(entryDate, 6), entryDate, createdAt, id);
 CREATE INDEX ProtectedEntry ON Entry (status, id) WHERE isProtected = 1;
 
--- The folded body and canvas text of saved, unprotected entries.
+-- The distinct folded words of the body and canvas text of saved, unprotected entries.
 CREATE TABLE EntryText (
   entryId TEXT PRIMARY KEY REFERENCES Entry (id) ON DELETE CASCADE,
   entryDate TEXT NOT NULL,

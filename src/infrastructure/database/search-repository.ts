@@ -27,6 +27,7 @@ import {
   IS_SAVED,
   type SqlCondition,
 } from './sql-condition';
+import { TAGS_JSON_COLUMN } from './tag-rows';
 
 type TitleRow = SummaryRow & { tagsJson: string };
 type TextRow = SummaryRow & { body: string | null; canvasText: string | null };
@@ -35,12 +36,6 @@ const TEXT_DATE_ORDER: SortOrder = {
   ...DATE_ORDER,
   columns: ['EntryText.entryDate', 'EntryText.createdAt', 'EntryText.entryId'],
 };
-
-const TAGS_JSON_COLUMN = `(
-  SELECT json_group_array(Tag.name ORDER BY EntryTag.sortOrder)
-  FROM EntryTag JOIN Tag ON Tag.id = EntryTag.tagId
-  WHERE EntryTag.entryId = Entry.id
-) AS tagsJson`;
 
 const CANVAS_TEXT_COLUMN = `(
   SELECT group_concat(CanvasElement.text, char(10) ORDER BY CanvasPage.pageIndex, zIndex)

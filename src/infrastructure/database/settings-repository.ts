@@ -11,10 +11,7 @@ const COLUMNS = [
   'backupReminderDismissedAt',
 ] as const satisfies readonly (keyof Settings)[];
 
-export async function writeSettings(
-  connection: SqlConnection,
-  changes: Partial<Settings>,
-): Promise<void> {
+async function writeSettings(connection: SqlConnection, changes: Partial<Settings>): Promise<void> {
   const changedColumns = COLUMNS.filter((column) => changes[column] !== undefined);
   if (changedColumns.length === 0) return;
   await connection.runStatement(

@@ -1,14 +1,12 @@
 import type { SqlConnection } from './sql-connection';
 import { insertRows, JSON_LIST, selectValues } from './sql-statements';
 
-export function readTagNames(connection: SqlConnection, entryId: string): Promise<string[]> {
-  return selectValues<string>(
-    connection,
-    `SELECT Tag.name AS value FROM EntryTag JOIN Tag ON Tag.id = EntryTag.tagId
-     WHERE EntryTag.entryId = ? ORDER BY EntryTag.sortOrder`,
-    [entryId],
-  );
-}
+/** The tag names of an `Entry` row, in order, as a JSON array. */
+export const TAGS_JSON_COLUMN = `(
+  SELECT json_group_array(Tag.name ORDER BY EntryTag.sortOrder)
+  FROM EntryTag JOIN Tag ON Tag.id = EntryTag.tagId
+  WHERE EntryTag.entryId = Entry.id
+) AS tagsJson`;
 
 export interface TagLink {
   readonly entryId: string;

@@ -52,7 +52,9 @@ function mapEntryRow(record: EntryRecord, existingCategoryIds: ReadonlySet<strin
 function mapSearchTextRows(record: EntryRecord): SqlRow[] {
   if (record.isProtected || record.status === 'draft') return [];
   const { entryDate, body, pages } = record.content;
-  const foldedText = foldText([body, ...getCanvasTexts(pages)].join('\n'));
+  // A search term contains no whitespace, so each distinct word needs to be stored only once.
+  const words = foldText([body, ...getCanvasTexts(pages)].join('\n')).split(/\s+/);
+  const foldedText = [...new Set(words)].join(' ');
   if (isBlank(foldedText)) return [];
   return [{ entryId: record.id, entryDate, createdAt: record.createdAt, foldedText }];
 }
