@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { emulateFontScale } from './support/font-scale';
 import { getButton } from './support/locators';
 import { SCREEN_TOURS } from './support/screen-tours';
 import { PHONES } from './support/screenshot-variants';
@@ -47,6 +48,24 @@ function isTooSmall({ name, width, height }: Control): boolean {
   return Math.min(width, height) < MIN_TOUCH_SIZE && !SMALL_CONTROL_NAMES.test(name);
 }
 
+/** The words that wrap in the middle, because their box is too narrow. */
+function listBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const brokenWords: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      for (const { 0: word, index } of node.textContent?.matchAll(/\p{L}+/gu) ?? []) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+        if (lineTops.size > 1) brokenWords.push(word);
+      }
+    }
+    return brokenWords;
+  });
+}
+
 test.use({ viewport: PHONES.small.viewport });
 
 for (const [tourName, visitScreens] of Object.entries(SCREEN_TOURS)) {
@@ -67,6 +86,17 @@ for (const [tourName, visitScreens] of Object.entries(SCREEN_TOURS)) {
     await visitScreens({ page, preview, touch, onScreen: checkControls });
   });
 }
+
+test('no word in the tabs is split with text at 200%', async ({ page, preview, touch }) => {
+  test.slow();
+  await emulateFontScale(page, 2);
+
+  async function checkWords(screenName: string): Promise<void> {
+    expect.soft(await listBrokenWords(page), `broken words of ${screenName}`).toEqual([]);
+  }
+
+  await SCREEN_TOURS['the tabs']({ page, preview, touch, onScreen: checkWords });
+});
 
 test('only the selected tab can be reached by a screen reader', async ({ page, preview }) => {
   await preview.open();

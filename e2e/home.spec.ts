@@ -1,10 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-
-function getCards(page: Page): Locator {
-  return page.getByRole('button', { name: /, \w+day,? \d+ \w+ \d{4}, / });
-}
+import { getEntryCards } from './support/locators';
 
 test('a fresh install shows the empty state and no entries', async ({ page, preview }) => {
   await preview.open();
@@ -16,7 +13,7 @@ test('a fresh install shows the empty state and no entries', async ({ page, prev
 test('Home lists the latest 10 entries', async ({ page, preview }) => {
   await preview.open('/', { journal: 'sample' });
 
-  await expect(getCards(page)).toHaveCount(10);
+  await expect(getEntryCards(page)).toHaveCount(10);
 });
 
 test('Back goes Home from a screen that a link opened', async ({ page, preview }) => {
@@ -47,7 +44,7 @@ test.describe('All entries, after an edit far down the list', () => {
 
     await expect(async () => {
       const boxes = await Promise.all(
-        (await getCards(page).all()).map((card) => card.boundingBox()),
+        (await getEntryCards(page).all()).map((card) => card.boundingBox()),
       );
       const visibleBox = boxes.find((box) => box && box.y > 200 && box.y < 600);
       expect(visibleBox).toBeDefined();

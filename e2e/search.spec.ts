@@ -1,14 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { getEntryCards } from './support/locators';
 
 function getSearchField(page: Page): Locator {
   return page.getByRole('searchbox', { name: 'Search' });
-}
-
-/** A card's name holds its date. Inactive tabs are inert, which `getByRole` does not exclude. */
-function getCards(page: Page): Locator {
-  return page.getByRole('button', { name: /, .*\d{4}, / }).and(page.locator(':not([inert] *)'));
 }
 
 async function saveTaggedEntry(page: Page, title: string, tag: string): Promise<void> {
@@ -27,7 +23,7 @@ test('typing "tri" lists only the entry tagged "trip"', async ({ page, preview }
   await page.getByRole('tab', { name: 'Search' }).click();
   await getSearchField(page).pressSequentially('tri');
 
-  await expect(getCards(page)).toHaveText([/Beach day/]);
+  await expect(getEntryCards(page)).toHaveText([/Beach day/]);
 });
 
 test('a tag in Entry View searches for that tag', async ({ page, preview }) => {
@@ -37,7 +33,7 @@ test('a tag in Entry View searches for that tag', async ({ page, preview }) => {
   await page.getByRole('link', { name: '#trip' }).click();
 
   await expect(getSearchField(page)).toHaveValue('#trip');
-  await expect(getCards(page).filter({ hasText: 'Autumn on the ridge' })).toBeVisible();
+  await expect(getEntryCards(page).filter({ hasText: 'Autumn on the ridge' })).toBeVisible();
 });
 
 test('a new query shows its results from the top', async ({ page, preview }) => {

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './locators';
 import type { PreviewDriver } from './preview-driver';
 import { getPoint, type Point } from './touch-driver';
 
@@ -24,7 +25,7 @@ export class CanvasDriver {
   }
 
   getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   async pressButton(name: string | RegExp): Promise<void> {

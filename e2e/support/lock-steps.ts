@@ -1,10 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect } from './fixtures';
+import { getField } from './locators';
 import { getPoint, type Point, type TouchDriver } from './touch-driver';
 
 export function getPasswordField(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Password', exact: true });
+  return getField(page, 'Password');
 }
 
 export function getUnlockSheet(page: Page): Locator {

@@ -96,6 +96,7 @@ async function visitEntry(context: TourContext): Promise<void> {
   await getUnlockSheet(page).waitFor();
   await onScreen('unlock');
   await submitPassword(page, sampleLock.password);
+  await getButton(page, 'Edit').waitFor();
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Up to the pass/).click();

@@ -10,6 +10,7 @@ import {
   saveTestEntry,
   TEST_DATE,
 } from '../support/builders';
+import { pressButton } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(`${TEST_DATE}T12:00:00`) }));
@@ -65,7 +66,7 @@ describe('Calendar', () => {
   it('steps back across the start of a year', async () => {
     const app = await renderApp({ url: '/calendar' });
 
-    await app.user.press(await screen.findByRole('button', { name: 'Previous month' }));
+    await pressButton(app, 'Previous month');
 
     expect(await findDay('2026-12-01')).toBeSelected();
   });
@@ -73,7 +74,7 @@ describe('Calendar', () => {
   it('jumps to a month of another year', async () => {
     const app = await renderApp({ url: '/calendar' });
 
-    await app.user.press(await screen.findByRole('button', { name: /choose month and year/ }));
+    await pressButton(app, /choose month and year/);
     await app.user.press(screen.getByRole('button', { name: 'Ten years earlier' }));
     await app.user.press(screen.getByRole('button', { name: 'March 2017' }));
 
@@ -83,7 +84,7 @@ describe('Calendar', () => {
   it('returns to today', async () => {
     const app = await renderApp({ url: '/calendar?date=2020-06-15' });
 
-    await app.user.press(await screen.findByRole('button', { name: 'Today' }));
+    await pressButton(app, 'Today');
 
     expect(await findDay(TEST_DATE)).toBeSelected();
   });
@@ -123,7 +124,7 @@ describe('Moods', () => {
   it('opens on the year that Calendar shows', async () => {
     const app = await renderApp({ url: '/calendar?date=2024-06-15' });
 
-    await app.user.press(await screen.findByRole('button', { name: 'Moods' }));
+    await pressButton(app, 'Moods');
 
     expect(await screen.findByRole('heading', { name: '2024' })).toBeOnTheScreen();
   });
@@ -135,7 +136,7 @@ describe('Moods', () => {
     }
     const app = await renderApp({ device, url: '/moods' });
 
-    await app.user.press(await screen.findByRole('button', { name: 'Previous year' }));
+    await pressButton(app, 'Previous year');
 
     expect(await screen.findByLabelText('Great, 2 entries')).toBeOnTheScreen();
   });
@@ -153,7 +154,7 @@ describe('Moods', () => {
   it('opens Calendar at the pressed month', async () => {
     const app = await renderApp({ url: '/moods?year=2026' });
 
-    await app.user.press(await screen.findByRole('button', { name: /^March/ }));
+    await pressButton(app, /^March/);
 
     expect(await findDay('2026-03-01')).toBeSelected();
   });

@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { CATEGORY_COLORS } from '@/shared/theme/colors';
 
 import { saveTestEntry } from '../support/builders';
+import { pressButton } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 /** Travel has one entry, Work has none, and one entry is uncategorized. */
@@ -16,10 +17,6 @@ async function renderCategories(url = '/categories'): Promise<RenderedApp> {
   await saveTestEntry(journal, { title: 'Night train', categoryId });
   await saveTestEntry(journal, { title: 'Loose thought' });
   return renderApp({ device, url });
-}
-
-async function pressButton({ user }: RenderedApp, name: string): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function renameWork(app: RenderedApp, name: string): Promise<void> {

@@ -3,6 +3,7 @@ import { renderApp, type RenderedApp } from '../support/render-app';
 import { screen } from '@testing-library/react-native';
 
 import { createUnlockedJournal, saveTestDraft, saveTestEntry } from '../support/builders';
+import { pressButton } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 const UNDO_TIMEOUT_MS = 6000;
@@ -11,7 +12,7 @@ async function renderWithDeletedDraft(): Promise<RenderedApp> {
   const { journal, device } = await createTestJournal();
   await saveTestDraft(journal, { title: 'Half done' });
   const app = await renderApp({ device, url: '/drafts' });
-  await app.user.press(await screen.findByRole('button', { name: 'Delete draft: Half done' }));
+  await pressButton(app, 'Delete draft: Half done');
   return app;
 }
 
@@ -38,7 +39,7 @@ describe('Drafts', () => {
     const draftId = await saveTestDraft(journal, { title: 'Half done' });
     const app = await renderApp({ device, url: '/drafts' });
 
-    await app.user.press(await screen.findByRole('button', { name: /^Half done/ }));
+    await pressButton(app, /^Half done/);
 
     expect(app.getPathname()).toBe(`/editor/${draftId}`);
   });

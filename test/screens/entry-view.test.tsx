@@ -106,6 +106,15 @@ describe('photos', () => {
     expect(image).toHaveProp('source', [{ uri: expect.stringMatching(/^file:\/\/\/moved\//) }]);
   });
 
+  it('says in the viewer that a photo cannot be shown', async () => {
+    const app = await openEntry({ photoContents: ['ridge'] });
+    await pressButton(app, 'Photo 1 of 1');
+
+    await fireEvent(await screen.findByTestId('photo-image'), 'error', { nativeEvent: {} });
+
+    expect(screen.getByText('This photo is missing or damaged.')).toBeOnTheScreen();
+  });
+
   it('keeps a decrypted photo out of the image caches', async () => {
     const { app } = await openEntryWithLock({ isProtected: true, photoContents: ['dogs'] });
 

@@ -10,6 +10,7 @@ import {
   TEST_DATE,
   TEST_SECRET,
 } from '../support/builders';
+import { pressButton } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 const ENTRY_QUERY = /FROM Entry INDEXED/;
@@ -62,7 +63,7 @@ describe('Home', () => {
     await saveTestDraft(journal, { title: 'Half done' });
     const app = await renderApp({ device });
 
-    await app.user.press(await screen.findByRole('button', { name: 'Drafts (1)' }));
+    await pressButton(app, 'Drafts (1)');
 
     expect(app.getPathname()).toBe('/drafts');
   });
@@ -143,7 +144,7 @@ describe('an entry card', () => {
     const entryId = await saveTestEntry(journal, { title: 'Beach day' });
     const app = await renderApp({ device });
 
-    await app.user.press(await screen.findByRole('button', { name: /^Beach day/ }));
+    await pressButton(app, /^Beach day/);
 
     expect(app.getPathname()).toBe(`/entry/${entryId}`);
   });
@@ -185,7 +186,7 @@ describe('an entry card', () => {
     await saveTestEntry(journal, { isProtected: true });
     const app = await renderApp({ device });
 
-    await app.user.press(await screen.findByRole('button', { name: /^Protected entry/ }));
+    await pressButton(app, /^Protected entry/);
 
     expect(await screen.findByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/');

@@ -5,6 +5,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateSearchQuery } from '@/features/search/search-query-store';
 
 import { saveTestEntry, TEST_SECRET } from '../support/builders';
+import { createProtectedDevice, PROTECTED_TITLE } from '../support/lock-steps';
+import { pressButton } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
 let app: RenderedApp;
@@ -83,11 +85,20 @@ it('offers the text scope when no title matches', async () => {
   expect(screen.getByRole('radio', { name: 'In the text' })).toBeChecked();
 });
 
+it('explains why the title of a protected entry is not found', async () => {
+  const { device } = await createProtectedDevice();
+  await renderApp({ device, url: '/search' });
+
+  await setSearchText(PROTECTED_TITLE);
+
+  expect(await screen.findByText(/Protected entries match by category only/)).toBeOnTheScreen();
+});
+
 it('offers the title scope when no text matches', async () => {
   await app.user.press(screen.getByRole('radio', { name: 'In the text' }));
   await setSearchText('beach');
 
-  await app.user.press(await screen.findByRole('button', { name: 'Search titles & tags' }));
+  await pressButton(app, 'Search titles & tags');
 
   expect(await findCard('Beach day')).toBeOnTheScreen();
 });

@@ -16,7 +16,13 @@ function CategoryContent({ routeId }: { readonly routeId: string }): ReactElemen
   const { data: categories, error, refetch } = useCategories();
 
   if (routeId === UNCATEGORIZED_ROUTE_ID) return <CategoryEntryList category={null} />;
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (error) {
+    return (
+      <ScreenScrollView>
+        <ErrorState error={error} onRetry={refetch} />
+      </ScreenScrollView>
+    );
+  }
   if (categories === undefined) {
     return (
       <ScreenScrollView>
@@ -28,12 +34,14 @@ function CategoryContent({ routeId }: { readonly routeId: string }): ReactElemen
   const category = categories.find(({ id }) => id === routeId);
   if (category === undefined) {
     return (
-      <EmptyState
-        icon="folder_off"
-        title="Category not found"
-        message="It may have been deleted. Its entries are still in your journal."
-        action={{ label: 'Go back', onPress: goBack }}
-      />
+      <ScreenScrollView>
+        <EmptyState
+          icon="folder_off"
+          title="Category not found"
+          message="It may have been deleted. Its entries are still in your journal."
+          action={{ label: 'Go back', onPress: goBack }}
+        />
+      </ScreenScrollView>
     );
   }
   return <CategoryEntryList category={category} />;

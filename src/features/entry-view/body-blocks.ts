@@ -31,20 +31,25 @@ function splitByLength(text: string): string[] {
   return remainingText === '' ? blocks : [...blocks, remainingText];
 }
 
-/** A text view has one alignment. A line without letters stays with the line before it. */
+/** A text view has one alignment. A line without letters joins the next line that has some. */
 function splitByDirection(text: string): string[] {
-  const lineGroups: { direction: TextDirection | null; lines: string[] }[] = [];
-  for (const line of text.split('\n')) {
+  const lines = text.split('\n');
+  const blocks: string[] = [];
+  let blockDirection: TextDirection | null = null;
+  let startIndex = 0;
+  let endIndex = 0;
+
+  for (const [lineIndex, line] of lines.entries()) {
     const direction = getTextDirection(line);
-    const lastGroup = lineGroups.at(-1);
-    if (lastGroup && (direction === null || direction === (lastGroup.direction ?? direction))) {
-      lastGroup.direction ??= direction;
-      lastGroup.lines.push(line);
-    } else {
-      lineGroups.push({ direction, lines: [line] });
+    if (direction === null) continue;
+    if (blockDirection !== null && direction !== blockDirection) {
+      blocks.push(lines.slice(startIndex, endIndex).join('\n'));
+      startIndex = endIndex;
     }
+    blockDirection = direction;
+    endIndex = lineIndex + 1;
   }
-  return lineGroups.map(({ lines }) => lines.join('\n'));
+  return [...blocks, lines.slice(startIndex).join('\n')];
 }
 
 /** Splits a body into the rows of a virtualized list. */

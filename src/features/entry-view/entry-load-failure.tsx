@@ -5,7 +5,7 @@ import { DamagedDataError, EntryNotFoundError } from '@/core/errors';
 import { Button } from '@/shared/components/button';
 import { EmptyState } from '@/shared/components/empty-state';
 import { ErrorState } from '@/shared/components/error-state';
-import { Screen } from '@/shared/components/screen';
+import { Screen, ScreenScrollView } from '@/shared/components/screen';
 import { StackHeader } from '@/shared/components/stack-header';
 import { navigateHome } from '@/shared/navigation';
 import { SPACING } from '@/shared/theme/tokens';
@@ -20,9 +20,11 @@ interface EntryLoadFailureProps {
 /** The whole screen for an entry that is missing, is damaged or could not be read. */
 export function EntryLoadFailure(props: EntryLoadFailureProps): ReactElement {
   return (
-    <Screen background="surface" hasBottomInset>
+    <Screen background="surface">
       <StackHeader />
-      <FailureState {...props} />
+      <ScreenScrollView>
+        <FailureState {...props} />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -4,22 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Photo } from '@/core/entries/entry-types';
 import { Icon } from '@/shared/components/icon';
+import { Text } from '@/shared/components/text';
+import { SPACING } from '@/shared/theme/tokens';
 
 import { usePhotoSource } from './use-photo-source';
 
 interface PhotoImageProps {
   readonly photo: Photo;
-  readonly contentFit?: 'cover' | 'contain';
-  /** Decodes at full resolution instead of the view's size, for zooming. */
-  readonly isFullResolution?: boolean;
+  /** Shows the whole photo, decoded at full resolution for zooming, on a dark backdrop. */
+  readonly isFullScreen?: boolean;
 }
 
 /** Fills its parent. An encrypted photo is decrypted on mount, so mount only visible photos. */
-export function PhotoImage({
-  photo,
-  contentFit = 'cover',
-  isFullResolution = false,
-}: PhotoImageProps): ReactElement | null {
+export function PhotoImage({ photo, isFullScreen = false }: PhotoImageProps): ReactElement | null {
   const source = usePhotoSource(photo);
   const [failedFileName, setFailedFileName] = useState<string | null>(null);
 
@@ -27,7 +24,12 @@ export function PhotoImage({
   if (source.type === 'unavailable' || failedFileName === photo.fileName) {
     return (
       <View accessible role="img" aria-label="Photo unavailable" style={styles.placeholder}>
-        <Icon name="broken_image" size={28} color="textTertiary" />
+        <Icon name="broken_image" size={28} color={isFullScreen ? 'onMedia' : 'textTertiary'} />
+        {isFullScreen && (
+          <Text color="onMedia" align="center">
+            This photo is missing or damaged.
+          </Text>
+        )}
       </View>
     );
   }
@@ -37,8 +39,8 @@ export function PhotoImage({
       source={{ uri: source.uri }}
       // The default policy writes to a disk cache, which would outlive protection and deletion.
       cachePolicy={photo.encryptionKey === null ? 'memory' : 'none'}
-      contentFit={contentFit}
-      allowDownscaling={!isFullResolution}
+      contentFit={isFullScreen ? 'contain' : 'cover'}
+      allowDownscaling={!isFullScreen}
       draggable={false}
       onError={() => setFailedFileName(photo.fileName)}
       style={StyleSheet.absoluteFill}
@@ -52,5 +54,7 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
   },
 });

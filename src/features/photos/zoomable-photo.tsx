@@ -97,7 +97,7 @@ export function ZoomablePhoto({
         style={styles.viewport}
       >
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-          <PhotoImage photo={photo} contentFit="contain" isFullResolution />
+          <PhotoImage photo={photo} isFullScreen />
         </Animated.View>
       </View>
     </GestureDetector>
