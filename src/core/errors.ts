@@ -40,6 +40,11 @@ export class DamagedDataError extends JournalError {
   }
 }
 
+/** Edit and Unprotect also read an entry's draft, and must not report its damage as the entry's. */
+export class DamagedDraftError extends DamagedDataError {
+  override readonly userMessage = 'This entry’s draft is damaged. Delete it in Drafts to continue.';
+}
+
 export function getUserMessage(
   error: unknown,
   defaultMessage = 'Something went wrong. Please try again.',

@@ -1,4 +1,4 @@
-import { EntryNotFoundError } from '../errors';
+import { DamagedDataError, DamagedDraftError, EntryNotFoundError } from '../errors';
 import type { StorageCleaner } from '../files/storage-cleaner';
 import type { LockKey } from '../lock/key-store';
 import type { EntryHeader, EntryRecord, EntryRepository, RecordChanges } from './entry-repository';
@@ -43,7 +43,10 @@ export function createEntryStore(dependencies: EntryStoreDependencies): EntrySto
     async readEntry(entryId, key) {
       const record = await entryRepository.findRecord(entryId);
       if (!record) throw new EntryNotFoundError(entryId);
-      return decodeRecord(record, key, payloadCipher);
+      return decodeRecord(record, key, payloadCipher).catch((cause: unknown) => {
+        if (record.sourceEntryId === null || !(cause instanceof DamagedDataError)) throw cause;
+        throw new DamagedDraftError(`Draft ${entryId} is damaged`, { cause });
+      });
     },
 
     async writeEntries({ writtenEntries = [], deletedIds = [] }, key) {
