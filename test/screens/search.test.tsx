@@ -5,7 +5,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateSearchQuery } from '@/features/search/search-query-store';
 
 import { saveTestEntry, TEST_SECRET } from '../support/builders';
-import { createProtectedDevice, PROTECTED_TITLE } from '../support/lock-steps';
 import { pressButton } from '../support/screen-steps';
 import { createTestJournal } from '../support/test-journal';
 
@@ -86,10 +85,12 @@ it('offers the text scope when no title matches', async () => {
 });
 
 it('explains why the title of a protected entry is not found', async () => {
-  const { device } = await createProtectedDevice();
-  await renderApp({ device, url: '/search' });
+  await act(async () => {
+    await app.journal.lock.setUpLock(TEST_SECRET);
+    await app.journal.entries.protectEntry(beachEntryId);
+  });
 
-  await setSearchText(PROTECTED_TITLE);
+  await setSearchText('beach');
 
   expect(await screen.findByText(/Protected entries match by category only/)).toBeOnTheScreen();
 });
