@@ -1,51 +1,28 @@
-import { renderApp, type RenderedApp } from '../support/render-app';
+import { renderApp } from '../support/render-app';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { createTextPage, createUnlockedJournal, saveTestEntry } from '../support/builders';
+import { createUnlockedJournal, saveTestEntry } from '../support/builders';
 import {
   createProtectedDevice,
   leaveAndReturn,
   PROTECTED_TITLE,
-  queryUnlockPrompt,
   submitPassword,
 } from '../support/lock-steps';
 import { createMarkedValues, findPlaintextFields } from '../support/plaintext-scan';
+import {
+  isTitleMounted,
+  openLockedRoute,
+  openUnlockedRoute,
+  waitForUnlockPrompt,
+} from '../support/protected-routes';
 import { pressButton } from '../support/screen-steps';
-import type { TestDeviceOptions } from '../support/test-device';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 function queryOverlay() {
   return screen.queryByRole('img', { name: 'Journal hidden' });
-}
-
-/** Whether the title is in a text or an input of the view tree, covered or not. */
-function isTitleMounted(): boolean {
-  return (
-    screen.queryAllByText(PROTECTED_TITLE, INCLUDE_HIDDEN).length > 0 ||
-    screen.queryAllByDisplayValue(PROTECTED_TITLE, INCLUDE_HIDDEN).length > 0
-  );
-}
-
-async function waitForUnlockPrompt(): Promise<void> {
-  await waitFor(() => expect(queryUnlockPrompt()).toBeOnTheScreen());
-}
-
-/** `route` has ":id" in place of the protected entry's id. */
-async function openLockedRoute(route: string, deviceOptions?: TestDeviceOptions) {
-  const entryValues = { pages: [createTextPage('On the canvas')] };
-  const { device, entryId } = await createProtectedDevice({ ...deviceOptions, entryValues });
-  return renderApp({ device, url: route.replace(':id', entryId) });
-}
-
-async function openUnlockedRoute(route: string, deviceOptions?: TestDeviceOptions) {
-  const app = await openLockedRoute(route, deviceOptions);
-  await submitPassword(app);
-  await waitFor(() => expect(screen.queryByText('Unlock your journal to open it.')).toBeNull());
-  await app.advanceTime(1000);
-  return app;
 }
 
 describe.each([
@@ -228,46 +205,6 @@ describe('locking', () => {
 function countMountedImages(): number {
   return screen.container.queryAll((element) => element.props.source !== undefined).length;
 }
-
-describe('picking three photos for a protected entry on Android', () => {
-  async function pickPhotos(pickerDurationMs: number): Promise<RenderedApp> {
-    const overrides = { pickersReportBackground: true };
-    const app = await openUnlockedRoute('/editor/:id', { overrides });
-    await fireEvent.changeText(screen.getByLabelText('Body'), 'Typed before picking');
-    let closePicker = (): void => undefined;
-    app.device.photoLibrary.selectPhotos(['first', 'second', 'third']);
-    app.device.photoLibrary.whilePickerIsOpen = () =>
-      new Promise((resolve) => (closePicker = resolve));
-
-    await pressButton(app, 'Add photos');
-    await app.setAppStatus('background');
-    app.device.clock.advanceTime(pickerDurationMs);
-    await app.setAppStatus('active');
-    await act(() => closePicker());
-    return app;
-  }
-
-  async function expectTextAndPhotos(): Promise<void> {
-    expect(await screen.findByDisplayValue('Typed before picking')).toBeOnTheScreen();
-    expect(await screen.findByLabelText('Photo 3 of 3')).toBeOnTheScreen();
-  }
-
-  test('keeps the text and the photos with no prompt', async () => {
-    await pickPhotos(10_000);
-
-    await expectTextAndPhotos();
-  });
-
-  test('keeps the text and the photos after one prompt, when it took over a minute', async () => {
-    const app = await pickPhotos(61_000);
-
-    await waitForUnlockPrompt();
-    expect(isTitleMounted()).toBe(false);
-    await submitPassword(app);
-
-    await expectTextAndPhotos();
-  });
-});
 
 test('a truncated payload is shown as a damaged entry after the correct password', async () => {
   const { device, entryId } = await createProtectedDevice();
