@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { emulateFontScale } from './support/font-scale';
 import { getButton } from './support/locators';
-import { SCREEN_TOURS } from './support/screen-tours';
+import { SCREEN_SEQUENCES } from './support/screen-sequences';
 import { PHONES } from './support/screenshot-variants';
 
 const MIN_TOUCH_SIZE = 44;
@@ -68,8 +68,8 @@ function listBrokenWords(page: Page): Promise<string[]> {
 
 test.use({ viewport: PHONES.small.viewport });
 
-for (const [tourName, visitScreens] of Object.entries(SCREEN_TOURS)) {
-  test(`each control of ${tourName} has a name and a 44 pt target`, async ({
+for (const [sequenceName, visitScreens] of Object.entries(SCREEN_SEQUENCES)) {
+  test(`each control of ${sequenceName} has a name and a 44 pt target`, async ({
     page,
     preview,
     touch,
@@ -95,7 +95,7 @@ test('no word in the tabs is split with text at 200%', async ({ page, preview, t
     expect.soft(await listBrokenWords(page), `broken words of ${screenName}`).toEqual([]);
   }
 
-  await SCREEN_TOURS['the tabs']({ page, preview, touch, onScreen: checkWords });
+  await SCREEN_SEQUENCES['the tabs']({ page, preview, touch, onScreen: checkWords });
 });
 
 test('only the selected tab can be reached by a screen reader', async ({ page, preview }) => {

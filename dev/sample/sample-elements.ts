@@ -31,7 +31,7 @@ export function createPage(
   return { id: createId(), background, elements: factories.map((factory) => factory(createId())) };
 }
 
-export function placeText(
+export function defineTextElement(
   text: string,
   fontSize: number,
   colorName: ColorName,
@@ -41,12 +41,16 @@ export function placeText(
   return (id) => ({ id, type: 'text', ...box, text, fontSize, color: getPenColor(colorName) });
 }
 
-export function placePhoto(photo: Photo, placement: Placement, height?: number): ElementFactory {
+export function definePhotoElement(
+  photo: Photo,
+  placement: Placement,
+  height?: number,
+): ElementFactory {
   const box = createBox(placement, height ?? (placement[2] * photo.height) / photo.width);
   return (id) => ({ id, type: 'image', ...box, photoId: photo.id });
 }
 
-export function placeInk(
+export function defineInkElement(
   colorName: ColorName,
   strokeWidth: number,
   ...strokes: Stroke[]

@@ -2,7 +2,7 @@ import { createUnlockedJournal, saveTestEntry } from '../../test/support/builder
 import { createTestDevice } from '../../test/support/test-device';
 import { createTestJournal, launchJournal } from '../../test/support/test-journal';
 
-const STRAY_FILE = ['stray.jpg', new Uint8Array(1)];
+const ORPHANED_FILE = ['stray.jpg', new Uint8Array(1)];
 
 describe('opening the database', () => {
   it('refuses a newer format and leaves the file untouched', async () => {
@@ -19,7 +19,7 @@ describe('opening the database', () => {
 
   it('refuses an unreadable file and deletes no photo', async () => {
     const device = createTestDevice({ databaseBytes: new Uint8Array(4096).fill(1) });
-    device.files.set(...STRAY_FILE);
+    device.files.set(...ORPHANED_FILE);
 
     await expect(launchJournal(device)).rejects.toMatchObject({
       userMessage: expect.stringContaining('couldn’t be read'),
@@ -51,7 +51,7 @@ describe('startup cleanup', () => {
     const { journal, device } = await createUnlockedJournal();
     await saveTestEntry(journal, { photoContents: ['photo'], isProtected: true });
     const expectedFileNames = [...device.files.keys()];
-    device.files.set(...STRAY_FILE);
+    device.files.set(...ORPHANED_FILE);
 
     await launchJournal(device);
 
@@ -60,7 +60,7 @@ describe('startup cleanup', () => {
 
   it('deletes no file when the database was just created', async () => {
     const device = createTestDevice();
-    device.files.set(...STRAY_FILE);
+    device.files.set(...ORPHANED_FILE);
 
     await launchJournal(device);
 
@@ -69,7 +69,7 @@ describe('startup cleanup', () => {
 
   it('keeps the files of a lost database at later launches too', async () => {
     const device = createTestDevice();
-    device.files.set(...STRAY_FILE);
+    device.files.set(...ORPHANED_FILE);
     await launchJournal(device);
 
     await launchJournal(device);

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { listPaths, packMembers, unpackMembers } from '../support/archive-editing';
-import { createPhone, restoreTestBackup, saveTestBackup } from '../support/backup-steps';
+import { createPhone, restoreOnNewDevice, saveTestBackup } from '../support/backup-steps';
 import { createTextPage, saveTestDraft, saveTestEntry } from '../support/builders';
 import { describeAllEntries } from '../support/journal-snapshot';
 
@@ -27,12 +27,6 @@ async function createBackedUpPhone() {
   await saveTestDraft(journal, { body: 'Unfinished' }, entryId);
   await saveTestEntry(journal, { title: `Été à ${'京都'.repeat(30)}` });
   return { entries: await describeAllEntries(journal, device), ...(await saveTestBackup(journal)) };
-}
-
-async function restoreOnFreshPhone(bytes: Uint8Array) {
-  const { journal, device } = await createPhone();
-  await restoreTestBackup(journal, bytes);
-  return describeAllEntries(journal, device);
 }
 
 test('an entry is saved as Markdown with its details, photos and canvas', async () => {
@@ -74,7 +68,7 @@ test('an archive restores with its members reversed and its titles decomposed', 
     members.map(([name, data]) => [name.normalize('NFD'), data]),
   );
 
-  expect(await restoreOnFreshPhone(repackedBytes)).toEqual(entries);
+  expect(await restoreOnNewDevice(repackedBytes)).toEqual(entries);
 });
 
 describe('with the system tar', () => {
@@ -134,6 +128,6 @@ describe('with the system tar', () => {
 
     const repackedBytes = new Uint8Array(runTar('-cf', '-', './My backup'));
 
-    expect(await restoreOnFreshPhone(repackedBytes)).toEqual(entries);
+    expect(await restoreOnNewDevice(repackedBytes)).toEqual(entries);
   });
 });

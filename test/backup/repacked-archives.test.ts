@@ -7,7 +7,7 @@ import { gzipSync } from 'node:zlib';
 import { CompressedBackupError } from '@/core/backup/backup-errors';
 
 import { listPaths, packMembers, unpackMembers } from '../support/archive-editing';
-import { createPhone, restoreTestBackup, saveTestBackup } from '../support/backup-steps';
+import { createPhone, restoreOnNewDevice, saveTestBackup } from '../support/backup-steps';
 import { createTextPage, saveTestEntry } from '../support/builders';
 import { describeAllEntries } from '../support/journal-snapshot';
 
@@ -25,12 +25,6 @@ beforeAll(async () => {
   validBytes = (await saveTestBackup(journal)).bytes;
   expectedEntries = await describeAllEntries(journal, device);
 });
-
-async function restoreOnFreshPhone(bytes: Uint8Array) {
-  const { journal, device } = await createPhone();
-  await restoreTestBackup(journal, bytes);
-  return describeAllEntries(journal, device);
-}
 
 describe('the system tar', () => {
   let directory: string;
@@ -53,7 +47,7 @@ describe('the system tar', () => {
     runTar(`--format=${formatName}`, '-cf', 'repacked.tar', `./${rootName}`);
 
     const bytes = readFileSync(path.join(directory, 'repacked.tar'));
-    expect(await restoreOnFreshPhone(bytes)).toEqual(expectedEntries);
+    expect(await restoreOnNewDevice(bytes)).toEqual(expectedEntries);
   });
 });
 
@@ -64,7 +58,7 @@ test.each([
 ])('a copy followed by %s restores', async (_name, trailingBytes) => {
   const bytes = Buffer.concat([validBytes, trailingBytes]);
 
-  expect(await restoreOnFreshPhone(bytes)).toEqual(expectedEntries);
+  expect(await restoreOnNewDevice(bytes)).toEqual(expectedEntries);
 });
 
 test.each([
@@ -77,7 +71,7 @@ test.each([
       : [name, data],
   );
 
-  expect(await restoreOnFreshPhone(await packMembers(members))).toEqual(expectedEntries);
+  expect(await restoreOnNewDevice(await packMembers(members))).toEqual(expectedEntries);
 });
 
 test('an edited Markdown file is named in full', async () => {
@@ -86,7 +80,7 @@ test('an edited Markdown file is named in full', async () => {
 
   const bytes = await packMembers(members.set(markdownPath, Buffer.from('Edited')));
 
-  await expect(restoreOnFreshPhone(bytes)).rejects.toMatchObject({
+  await expect(restoreOnNewDevice(bytes)).rejects.toMatchObject({
     userMessage: expect.stringContaining(markdownPath),
   });
 });
@@ -95,5 +89,5 @@ test.each([
   ['gzip', () => gzipSync(validBytes)],
   ['ZIP', () => Buffer.concat([Buffer.from('PK\x03\x04'), Buffer.alloc(600, 1)])],
 ])('a %s file is reported as compressed', async (_name, createBytes) => {
-  await expect(restoreOnFreshPhone(createBytes())).rejects.toThrow(CompressedBackupError);
+  await expect(restoreOnNewDevice(createBytes())).rejects.toThrow(CompressedBackupError);
 });

@@ -4,6 +4,7 @@ import type { Secret } from '@/core/lock/lock-types';
 
 import { FakeBackupStorage } from './fake-backup-storage';
 import { FAST_KDF_OPTIONS } from './fast-kdf';
+import { describeAllEntries } from './journal-snapshot';
 import type { TestDevice } from './test-device';
 import { createTestJournal, getJournalDevice, type TestJournal } from './test-journal';
 
@@ -48,4 +49,11 @@ export async function readStoredState(device: TestDevice) {
   for (const { name } of tables)
     rowsByTable[name] = await device.executeSql(`SELECT * FROM ${name}`);
   return { rowsByTable, files: new Map(device.files) };
+}
+
+/** Restores into a fresh install and describes every entry that it then holds. */
+export async function restoreOnNewDevice(bytes: Uint8Array) {
+  const { journal, device } = await createPhone();
+  await restoreTestBackup(journal, bytes);
+  return describeAllEntries(journal, device);
 }

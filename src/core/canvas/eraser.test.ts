@@ -44,12 +44,14 @@ test('leaves a stroke whose box it enters without touching the ink', () => {
 });
 
 test('removes only the stroke that it hits from a group', () => {
-  const keptStroke = buildLine(200, 100, 200, 200);
-  const page = buildPage(buildInk([buildLine(100, 100, 100, 200), keptStroke]));
+  const remainingStroke = buildLine(200, 100, 200, 200);
+  const page = buildPage(buildInk([buildLine(100, 100, 100, 200), remainingStroke]));
 
   const { elements } = eraseStrokes(page, createSwipe(90, 150, 110, 150), RADIUS);
 
-  expect(elements).toMatchObject([{ strokePoints: keptStroke, strokeStartIndexes: [0], x: 190 }]);
+  expect(elements).toMatchObject([
+    { strokePoints: remainingStroke, strokeStartIndexes: [0], x: 190 },
+  ]);
 });
 
 test('the rest of a rotated and enlarged group stays where it was', () => {

@@ -10,7 +10,7 @@ import { discardDraft } from './discard-draft';
 import { useSessionState } from './use-session-state';
 
 /** The screen beneath the editor usually shows no drafts, so this says where the content is. */
-function reportKeptDraft(session: EditorSession): void {
+function reportStoredDraft(session: EditorSession): void {
   if (session.getState().draftStatus.type === 'saved') showToast('Kept in Drafts');
 }
 
@@ -18,7 +18,7 @@ function reportKeptDraft(session: EditorSession): void {
 async function closeOrDiscard(session: EditorSession): Promise<boolean> {
   try {
     await session.close();
-    reportKeptDraft(session);
+    reportStoredDraft(session);
     return true;
   } catch (error) {
     const choice = await chooseOption({
@@ -62,7 +62,7 @@ export function useLeaveGuard(session: EditorSession, isImportingPhotos: boolean
   // A draft that is already written needs no guard, and its session is still open on unmount.
   useEffect(
     () => () => {
-      if (!session.getState().isClosed) reportKeptDraft(session);
+      if (!session.getState().isClosed) reportStoredDraft(session);
     },
     [session],
   );

@@ -30,7 +30,7 @@ export function openUnlockRequest(options: Omit<UnlockRequest, 'id'>): Promise<b
   });
 }
 
-export function settleUnlockRequest(isAccepted: boolean): void {
+export function resolveUnlockRequest(isAccepted: boolean): void {
   const { resultListeners } = useUnlockRequestStore.getState();
   useUnlockRequestStore.setState({ resultListeners: [] });
   for (const listener of resultListeners) listener(isAccepted);

@@ -3,10 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import { Sheet } from '@/shared/overlay/sheet';
 
 import { SecretChallenge } from './secret-challenge';
-import { settleUnlockRequest, useUnlockRequestStore } from './unlock-request-store';
+import { resolveUnlockRequest, useUnlockRequestStore } from './unlock-request-store';
 
 function cancelRequest(): void {
-  settleUnlockRequest(false);
+  resolveUnlockRequest(false);
 }
 
 export function UnlockSheet(): ReactElement {
@@ -21,7 +21,7 @@ export function UnlockSheet(): ReactElement {
           key={request.id}
           secretKind={request.secretKind}
           purpose={request.purpose}
-          onAccepted={() => settleUnlockRequest(true)}
+          onAccepted={() => resolveUnlockRequest(true)}
           onLockReset={cancelRequest}
         />
       )}

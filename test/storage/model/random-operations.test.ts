@@ -59,7 +59,7 @@ async function restartApp(app, model) {
   return { ...model, editor: null };
 }
 
-async function expectNoStrayData(app, model) {
+async function expectNoOrphanedData(app, model) {
   expect(await findFileMismatches(app.device)).toEqual({ orphanedNames: [], missingNames: [] });
   const leakedEntryIndexes = [...scanForMarkers(app.device).keys()].filter((entryIndex) => {
     const versions = Object.values(model.entries[entryIndex] ?? {}).filter(Boolean);
@@ -103,7 +103,7 @@ it.each([1, 2, 3, 4, 5, 6, 7, 8])(
 
       expect(await readStoredEntries(app)).toEqual(model.entries);
       if (model.editor) expect(app.session.getState().content.body).toBe(model.editor.version.body);
-      if (!isCleanupPending) await expectNoStrayData(app, model);
+      if (!isCleanupPending) await expectNoOrphanedData(app, model);
     }
 
     expect(stepCount).toBeGreaterThan(ATTEMPT_COUNT / 3);

@@ -24,7 +24,7 @@ const headers = fc
 
 function applyMerge(archived: EntryHeader[], local: EntryHeader[]): EntryHeader[] {
   const { writes, protectedLocalIds, detachedLocalIds } = planMerge(archived, local);
-  const keptRows = local
+  const unchangedRows = local
     .filter(({ id }) => !writes.has(id))
     .map((header) =>
       protectedLocalIds.includes(header.id) ? { ...header, isProtected: true } : header,
@@ -35,7 +35,7 @@ function applyMerge(archived: EntryHeader[], local: EntryHeader[]): EntryHeader[
   const writtenRows = archived
     .filter(({ id }) => writes.has(id))
     .map((header) => ({ ...header, ...writes.get(header.id) }));
-  return [...keptRows, ...writtenRows];
+  return [...unchangedRows, ...writtenRows];
 }
 
 function assertForAnyMerge(

@@ -46,17 +46,17 @@ export function planMerge(
   const archived = indexById(archivedHeaders);
   const local = indexById(localHeaders);
 
-  const winners = archivedHeaders.filter((header) => {
+  const newerHeaders = archivedHeaders.filter((header) => {
     const localCopy = local.get(header.id);
     return localCopy
       ? replacesLocalCopy(header, localCopy)
       : !isSuperseded(header, archived, local);
   });
-  const winnersById = indexById(winners);
+  const newerHeadersById = indexById(newerHeaders);
 
   // Edit resumes an attached draft, and saving an outdated one would undo the restored changes.
   const isOutdatedDraft = ({ id, sourceEntryId, updatedAt }: EntryHeader): boolean => {
-    const restoredSource = winnersById.get(sourceEntryId);
+    const restoredSource = newerHeadersById.get(sourceEntryId);
     return (
       !archived.has(id) && restoredSource !== undefined && restoredSource.updatedAt >= updatedAt
     );
@@ -75,14 +75,14 @@ export function planMerge(
 
   // An entry has one draft and nothing is deleted, so a second draft is stored without a source.
   function resolveSourceId({ id, sourceEntryId }: EntryHeader): string | null {
-    const source = winnersById.get(sourceEntryId) ?? local.get(sourceEntryId);
+    const source = newerHeadersById.get(sourceEntryId) ?? local.get(sourceEntryId);
     if (source?.status !== 'saved') return null;
     const attachedDraftId = localDraftIdBySourceId.get(sourceEntryId) ?? id;
     return attachedDraftId === id ? sourceEntryId : null;
   }
 
   const writes = new Map(
-    winners.map((header) => [
+    newerHeaders.map((header) => [
       header.id,
       { isProtected: endsUpProtected(header), sourceEntryId: resolveSourceId(header) },
     ]),
@@ -91,9 +91,9 @@ export function planMerge(
     .filter((header) => !header.isProtected && !writes.has(header.id) && endsUpProtected(header))
     .map(({ id }) => id);
 
-  const addedCount = winners.filter(({ id }) => !local.has(id)).length;
+  const addedCount = newerHeaders.filter(({ id }) => !local.has(id)).length;
   const updatedCount =
-    winners.length - addedCount + protectedLocalIds.filter((id) => archived.has(id)).length;
+    newerHeaders.length - addedCount + protectedLocalIds.filter((id) => archived.has(id)).length;
   const unchangedCount = archivedHeaders.length - addedCount - updatedCount;
   return { writes, protectedLocalIds, detachedLocalIds, addedCount, updatedCount, unchangedCount };
 }

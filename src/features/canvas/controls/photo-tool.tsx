@@ -38,7 +38,7 @@ export function PhotoTool({ photos, onAddPhotos }: PhotoToolProps): ReactElement
     };
   }, []);
 
-  function placePhotos(newPhotos: readonly Photo[]): void {
+  function insertPhotos(newPhotos: readonly Photo[]): void {
     // After a lock or Done this store's pages are out of date, and must not reach the session.
     if (!isMountedRef.current) return;
     setIsSheetOpen(false);
@@ -49,7 +49,7 @@ export function PhotoTool({ photos, onAddPhotos }: PhotoToolProps): ReactElement
     setIsSheetOpen(false);
     setIsImporting(true);
     void onAddPhotos()
-      .then(placePhotos)
+      .then(insertPhotos)
       .finally(() => setIsImporting(false));
   }
 
@@ -83,7 +83,7 @@ export function PhotoTool({ photos, onAddPhotos }: PhotoToolProps): ReactElement
             <View key={photo.id} style={styles.cell}>
               <Pressable
                 aria-label={formatPhotoLabel(index, photos.length)}
-                onPress={() => placePhotos([photo])}
+                onPress={() => insertPhotos([photo])}
                 style={styles.tile}
               >
                 <PhotoImage photo={photo} />

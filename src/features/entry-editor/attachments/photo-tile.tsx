@@ -70,12 +70,12 @@ export function PhotoTile({
   const positionStyle = useAnimatedStyle(() => {
     const displayedIndex = displayedOrder.get().indexOf(photoId);
     // A new photo is rendered before the strip's effect adds it to `displayedOrder`.
-    const restingX = (displayedIndex === -1 ? index : displayedIndex) * TILE_STRIDE;
+    const slotX = (displayedIndex === -1 ? index : displayedIndex) * TILE_STRIDE;
     const x = draggedX.get();
     return {
       zIndex: x === null ? 0 : 1,
       opacity: x === null ? 1 : 0.85,
-      transform: [{ translateX: x ?? withTiming(restingX, { duration: MOTION_DURATION_MS }) }],
+      transform: [{ translateX: x ?? withTiming(slotX, { duration: MOTION_DURATION_MS }) }],
     };
   });
 

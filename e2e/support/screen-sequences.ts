@@ -8,7 +8,7 @@ import { drawNewPattern, getUnlockSheet, submitPassword } from './lock-steps';
 import type { PreviewDriver } from './preview-driver';
 import type { TouchDriver } from './touch-driver';
 
-interface TourContext {
+interface SequenceContext {
   readonly page: Page;
   readonly preview: PreviewDriver;
   readonly touch: TouchDriver;
@@ -18,7 +18,7 @@ interface TourContext {
 
 /** Opens a sheet with the button `buttonName`, reports it, and closes it again. */
 async function visitSheet(
-  { page, onScreen }: TourContext,
+  { page, onScreen }: SequenceContext,
   buttonName: string | RegExp,
   screenName: string,
 ): Promise<void> {
@@ -31,7 +31,7 @@ async function visitSheet(
 
 /** Opens a screen with the button `buttonName`, reports it once `content` shows, and goes back. */
 async function visitStackScreen(
-  { page, onScreen }: TourContext,
+  { page, onScreen }: SequenceContext,
   buttonName: string | RegExp,
   screenName: string,
   content: Locator,
@@ -42,7 +42,7 @@ async function visitStackScreen(
   await getButton(page, 'Back').click();
 }
 
-async function visitTabs(context: TourContext): Promise<void> {
+async function visitTabs(context: SequenceContext): Promise<void> {
   const { page, preview, onScreen } = context;
   await preview.open('/', { journal: 'sample' });
   await getButton(page, /^Up to the pass/).waitFor();
@@ -87,7 +87,7 @@ async function visitTabs(context: TourContext): Promise<void> {
   await onScreen('backup-saved');
 }
 
-async function visitEntry(context: TourContext): Promise<void> {
+async function visitEntry(context: SequenceContext): Promise<void> {
   const { page, preview, onScreen } = context;
   await preview.open('/', { journal: 'sample' });
   await getButton(page, /^Protected entry/)
@@ -128,7 +128,7 @@ async function visitEntry(context: TourContext): Promise<void> {
   await visitSheet(context, 'Photo', 'canvas-photo-sheet');
 }
 
-async function visitFreshInstall(context: TourContext): Promise<void> {
+async function visitFreshInstall(context: SequenceContext): Promise<void> {
   const { page, preview, touch, onScreen } = context;
   await preview.open('/', { photoPermission: 'denied' });
   await getButton(page, 'Restore a backup').waitFor();
@@ -159,7 +159,7 @@ async function visitFreshInstall(context: TourContext): Promise<void> {
 }
 
 /** Together, these visit the main screens, sheets and dialogs. Each starts from a fresh install. */
-export const SCREEN_TOURS = {
+export const SCREEN_SEQUENCES = {
   'the tabs': visitTabs,
   'an entry': visitEntry,
   'a fresh install': visitFreshInstall,
