@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -51,6 +51,7 @@ export function PagedEntryList<Summary extends EntrySummary>({
 }: PagedEntryListProps<Summary>): ReactElement {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<ListRow<Summary>>>(null);
+  const [isFirstRowVisible, setIsFirstRowVisible] = useState(true);
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -96,10 +97,12 @@ export function PagedEntryList<Summary extends EntrySummary>({
       onEndReached={list.requestNextPage}
       onEndReachedThreshold={2}
       onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
-        if (firstItem) list.setVisiblePageIndex(firstItem.item.pageIndex);
+        if (!firstItem) return;
+        list.setVisiblePageIndex(firstItem.item.pageIndex);
+        setIsFirstRowVisible(firstItem.index === 0);
       }}
-      // Anchoring would hide a new first row; it is needed only while unloaded rows change height.
-      maintainVisibleContentPosition={{ disabled: rows.every((row) => row.summary !== null) }}
+      // Anchoring keeps the position when rows above change height, but would hide a new first row.
+      maintainVisibleContentPosition={{ disabled: isFirstRowVisible }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
