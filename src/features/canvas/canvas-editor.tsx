@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { EditorSession } from '@/core/editor/editor-types';
 import type { Photo } from '@/core/entries/entry-types';
 import { useJournal } from '@/shared/contexts/journal-context';
+import { useSessionState } from '@/shared/hooks/use-session-state';
 import { SPACING } from '@/shared/theme/tokens';
 
 import { AutosaveFailure } from './controls/autosave-failure';
@@ -38,10 +39,7 @@ function EditorContent(props: CanvasEditorProps & { readonly fonts: CanvasFonts 
   const [store] = useState(() =>
     createEditorStore({ session, createId, measureText: (element) => measureText(element, fonts) }),
   );
-  const photos = useSyncExternalStore(
-    session.subscribe,
-    () => session.getState().content?.photos ?? NO_PHOTOS,
-  );
+  const photos = useSessionState(session, ({ content }) => content?.photos ?? NO_PHOTOS);
   const textEdit = useStore(store, (state) => state.textEdit);
   const [stageSize, handleStageLayout] = useLayoutSize();
   const scrollOffset = useSharedValue(0);

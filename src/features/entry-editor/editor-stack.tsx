@@ -4,13 +4,13 @@ import { Keyboard } from 'react-native';
 
 import type { EditorSession } from '@/core/editor/editor-types';
 import { useProtectedScreen } from '@/features/lock/use-protected-screen';
+import { useSessionState } from '@/shared/hooks/use-session-state';
 import { goBack } from '@/shared/navigation';
 
 import { EditorContext } from './editor-context';
 import type { EditorRoute } from './editor-route';
 import { useLeaveGuard } from './use-leave-guard';
 import { usePhotoImport } from './use-photo-import';
-import { useSessionState } from './use-session-state';
 
 interface EditorStackProps {
   readonly route: EditorRoute;

@@ -5,9 +5,9 @@ import type { EditorSession } from '@/core/editor/editor-types';
 import { getUserMessage } from '@/core/errors';
 import { chooseOption, confirmAction, showToast } from '@/shared/feedback/feedback';
 import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
+import { useSessionState } from '@/shared/hooks/use-session-state';
 
 import { discardDraft } from './discard-draft';
-import { useSessionState } from './use-session-state';
 
 /** The screen beneath the editor usually shows no drafts, so this says where the content is. */
 function reportStoredDraft(session: EditorSession): void {

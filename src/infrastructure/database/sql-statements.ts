@@ -1,3 +1,4 @@
+import { createPlaceholders } from './sql-condition';
 import type { SqlConnection, SqlValue } from './sql-connection';
 
 /** Completes `column IN ...` for a list of any length, bound as one JSON array parameter. */
@@ -20,7 +21,7 @@ export async function insertRows(
 ): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
-  const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
+  const rowPlaceholders = `(${createPlaceholders(columns)})`;
   const maxRowCount = Math.floor(MAX_PARAMETER_COUNT / columns.length);
   for (let startIndex = 0; startIndex < rows.length; startIndex += maxRowCount) {
     const batch = rows.slice(startIndex, startIndex + maxRowCount);

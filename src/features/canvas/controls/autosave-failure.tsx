@@ -1,16 +1,16 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import type { EditorSession } from '@/core/editor/editor-types';
+import type { EditorSession, EditorState } from '@/core/editor/editor-types';
 import { getUserMessage } from '@/core/errors';
 import { Notice } from '@/shared/components/notice';
 import { showToast } from '@/shared/feedback/feedback';
+import { useSessionState } from '@/shared/hooks/use-session-state';
 import { createThemedStyles } from '@/shared/theme/themed-styles';
 import { SPACING } from '@/shared/theme/tokens';
 
 const DEFAULT_MESSAGE = 'Your draft couldn’t be saved';
 
-function getFailureMessage(session: EditorSession): string | null {
-  const { draftStatus } = session.getState();
+function getFailureMessage({ draftStatus }: EditorState): string | null {
   return draftStatus.type === 'failed' ? getUserMessage(draftStatus.error, DEFAULT_MESSAGE) : null;
 }
 
@@ -21,7 +21,7 @@ export function AutosaveFailure({
   readonly session: EditorSession;
 }): ReactElement | null {
   const styles = useStyles();
-  const message = useSyncExternalStore(session.subscribe, () => getFailureMessage(session));
+  const message = useSessionState(session, getFailureMessage);
   if (message === null) return null;
 
   function retrySave(): void {

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSessionState } from '@/shared/hooks/use-session-state';
 import { SPACING } from '@/shared/theme/tokens';
 
 import { useEditor } from '../editor-context';
-import { useSessionState } from '../use-session-state';
 import { CanvasCard } from './canvas-card';
 import { PhotoStrip } from './photo-strip';
 

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { getUserMessage } from '@/core/errors';
 import { Notice } from '@/shared/components/notice';
 import { playHaptic } from '@/shared/haptics';
+import { useSessionState } from '@/shared/hooks/use-session-state';
 
 import { useEditor } from '../editor-context';
 import { PHOTO_PERMISSION_HINT } from '../use-photo-import';
-import { useSessionState } from '../use-session-state';
 
 /** `errorMessage` takes the place of the autosave failure, which usually has the same cause. */
 export function EditorNotices({

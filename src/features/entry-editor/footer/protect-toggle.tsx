@@ -7,12 +7,12 @@ import { Switch } from '@/shared/components/switch';
 import { Text } from '@/shared/components/text';
 import { showError } from '@/shared/feedback/feedback';
 import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
+import { useSessionState } from '@/shared/hooks/use-session-state';
 import { useTheme } from '@/shared/theme/theme-provider';
 import { SPACING } from '@/shared/theme/tokens';
 import { COMPACT_MAX_FONT_SCALE } from '@/shared/theme/typography';
 
 import { useEditor } from '../editor-context';
-import { useSessionState } from '../use-session-state';
 
 export function ProtectToggle(): ReactElement {
   const { colors } = useTheme();

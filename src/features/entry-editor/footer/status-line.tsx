@@ -6,12 +6,12 @@ import { formatLocalDate, type LocalDate } from '@/core/local-date';
 import { Text } from '@/shared/components/text';
 import { formatShortDate, formatTime } from '@/shared/format/dates';
 import { formatCount } from '@/shared/format/numbers';
+import { useSessionState } from '@/shared/hooks/use-session-state';
 import { useToday } from '@/shared/hooks/use-today';
 import { SPACING } from '@/shared/theme/tokens';
 import { COMPACT_MAX_FONT_SCALE } from '@/shared/theme/typography';
 
 import { useEditor } from '../editor-context';
-import { useSessionState } from '../use-session-state';
 import { countWords } from './word-count';
 
 const WORD_COUNT_DEBOUNCE_MS = 300;

@@ -1,10 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useSessionState } from '@/shared/hooks/use-session-state';
 import { SPACING } from '@/shared/theme/tokens';
 
 import { useEditor } from '../editor-context';
-import { useSessionState } from '../use-session-state';
 import { BareInput, type InputHandle } from './bare-input';
 
 interface BodyFieldProps {

@@ -7,10 +7,10 @@ import { getUserMessage } from '@/core/errors';
 import { confirmAction, showToast } from '@/shared/feedback/feedback';
 import { playHaptic } from '@/shared/haptics';
 import { useExclusiveTask } from '@/shared/hooks/use-exclusive-task';
+import { useSessionState } from '@/shared/hooks/use-session-state';
 import { goBack } from '@/shared/navigation';
 
 import { discardDraft } from '../discard-draft';
-import { useSessionState } from '../use-session-state';
 
 interface EditorActions {
   readonly isBusy: boolean;
